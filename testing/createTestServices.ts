@@ -41,7 +41,8 @@ function createGuestAuth(): AuthService {
     sendPasswordReset: jest.fn(),
     reauthenticate: jest.fn(),
     deleteUser: jest.fn(),
-    getIdToken: jest.fn(async () => null),
+    getCurrentUser: jest.fn(async () => null),
+    getIdToken: jest.fn(),
   };
 }
 

@@ -33,5 +33,7 @@ export interface AuthService {
   reauthenticate(password: string): Promise<void>;
   deleteUser(): Promise<void>;
   /** Waits for the stored session; resolves to `null` when nobody is signed in. */
-  getIdToken(options: { forceRefresh: boolean }): Promise<string | null>;
+  getCurrentUser(): Promise<AuthUser | null>;
+  /** Rejects with `sessionExpired` unless `userId` is the signed-in user. */
+  getIdToken(userId: string, options: { forceRefresh: boolean }): Promise<string>;
 }

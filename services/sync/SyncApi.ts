@@ -6,7 +6,7 @@ import type {
   SyncResponse,
 } from '@/domain/syncProtocol';
 
-/** `unreachable` covers a timeout and every other failure without a response. */
+/** `unreachable` covers a timeout and every other failure without a response from the API itself. */
 export type SyncErrorCode = ApiErrorCode | 'unreachable';
 
 export class SyncError extends Error {
@@ -18,10 +18,13 @@ export class SyncError extends Error {
   }
 }
 
-/** Every method rejects with a `SyncError`. */
+/**
+ * Every method rejects with a `SyncError`. A request is sent only with the token of `userId`, so a
+ * change of account while it is being prepared cannot deliver it to the new account.
+ */
 export interface SyncApi {
-  sync(request: SyncRequest): Promise<SyncResponse>;
-  restore(cursor: number): Promise<RestoreResponse>;
-  getEntitlement(): Promise<Entitlement>;
-  deleteAccount(): Promise<void>;
+  sync(userId: string, request: SyncRequest): Promise<SyncResponse>;
+  restore(userId: string, cursor: number): Promise<RestoreResponse>;
+  getEntitlement(userId: string): Promise<Entitlement>;
+  deleteAccount(userId: string): Promise<void>;
 }
