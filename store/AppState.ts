@@ -1,5 +1,6 @@
 import type { DeviceValues } from './persistence/storageFormat';
 import type { RecordState } from './recordState';
+import type { AccountSlice } from './slices/accountSlice';
 import type { BillingSlice } from './slices/billingSlice';
 import type { ClockSlice } from './slices/clockSlice';
 import type { CompletionSlice } from './slices/completionSlice';
@@ -8,6 +9,7 @@ import type { LifecycleSlice } from './slices/lifecycleSlice';
 import type { PickSlice } from './slices/pickSlice';
 import type { ReminderSlice } from './slices/reminderSlice';
 import type { SettingsSlice } from './slices/settingsSlice';
+import type { SyncSlice } from './slices/syncSlice';
 
 /** Unless its comment says otherwise, an action rejects when its storage write fails. */
 export type AppState = RecordState &
@@ -19,4 +21,6 @@ export type AppState = RecordState &
   SettingsSlice &
   ReminderSlice &
   BillingSlice &
+  AccountSlice &
+  SyncSlice &
   DataSlice;

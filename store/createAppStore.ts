@@ -6,6 +6,7 @@ import type { AppState } from './AppState';
 import { createSliceContext } from './createSliceContext';
 import { DEFAULT_DEVICE_VALUES } from './persistence/storageFormat';
 import { buildRecordState } from './recordState';
+import { createAccountSlice } from './slices/accountSlice';
 import { createBillingSlice } from './slices/billingSlice';
 import { createClockSlice } from './slices/clockSlice';
 import { createCompletionSlice } from './slices/completionSlice';
@@ -14,6 +15,7 @@ import { createLifecycleSlice } from './slices/lifecycleSlice';
 import { createPickSlice } from './slices/pickSlice';
 import { createReminderSlice } from './slices/reminderSlice';
 import { createSettingsSlice } from './slices/settingsSlice';
+import { createSyncSlice } from './slices/syncSlice';
 
 export type AppStore = StoreApi<AppState>;
 
@@ -31,6 +33,8 @@ export function createAppStore(services: AppServices): AppStore {
       ...createSettingsSlice(context),
       ...createReminderSlice(context),
       ...createBillingSlice(context),
+      ...createAccountSlice(context),
+      ...createSyncSlice(context),
       ...createDataSlice(context),
     };
   });

@@ -5,6 +5,7 @@ import type { AppServices } from '@/services/AppServices';
 import type { AppState } from './AppState';
 import type { AppStore } from './createAppStore';
 import { selectIsTodayDone, selectNeedsPick } from './selectors';
+import { startSyncTriggers } from './sync/startSyncTriggers';
 
 /** Runs `effect` whenever the loaded store's `selectInputs` change. Returns the unsubscriber. */
 function watchState(
@@ -22,6 +23,8 @@ function watchState(
 export function startAppStore(store: AppStore, services: AppServices): () => void {
   const unsubscribers = [
     services.connectivity.subscribe((isOnline) => store.setState({ isOnline })),
+    services.auth.subscribe(store.getState().setUser),
+    startSyncTriggers(store),
     watchState(
       store,
       (state) => [

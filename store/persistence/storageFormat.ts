@@ -14,10 +14,14 @@ export type StoredRecord = SyncRecord & { isPending: boolean };
 export interface AccountLink {
   /** The account that this phone's records belong to; it outlasts sign-out. */
   userId: string | null;
+  /** The owner's address, to prefill the sign-in form. */
+  email: string | null;
   /** The link was corrupt, so the records may belong to any account. */
   isOwnerUnknown: boolean;
   /** The user signed in and has not signed out, so a lost session needs a new sign-in. */
   isSessionExpected: boolean;
+  isSignInNoticeDismissed: boolean;
+  /** `null` until a restore and the upload after it have both finished. */
   lastSyncAt: string | null;
 }
 
@@ -34,7 +38,14 @@ export type DeviceValueName = keyof DeviceValues;
 export const DEFAULT_DEVICE_VALUES: DeviceValues = {
   deviceSettings: { reminderOn: false, disclaimerAccepted: false },
   entitlement: FREE_ENTITLEMENT,
-  accountLink: { userId: null, isOwnerUnknown: false, isSessionExpected: false, lastSyncAt: null },
+  accountLink: {
+    userId: null,
+    email: null,
+    isOwnerUnknown: false,
+    isSessionExpected: false,
+    isSignInNoticeDismissed: false,
+    lastSyncAt: null,
+  },
   syncCursor: { epoch: null, cursor: 0 },
 };
 

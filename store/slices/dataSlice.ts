@@ -16,7 +16,8 @@ export function createDataSlice(context: SliceContext): DataSlice {
     listAllRecords: () => database.listRecords().map(({ isPending, ...record }) => record),
 
     async deleteLocalData() {
-      await services.auth.signOut();
+      // Signing out aborts the sync, so no response in flight can refill the phone.
+      await get().signOut();
       await services.reminders.cancel();
       await services.sharing.removeTemporaryFiles();
       await runExclusive(async () => {

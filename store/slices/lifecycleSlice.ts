@@ -47,6 +47,7 @@ export function createLifecycleSlice(context: SliceContext): LifecycleSlice {
       const state = get();
       if (state.loadStatus !== 'ready') return;
       state.refreshClock();
+      void state.syncRecords();
       await Promise.all([
         state.ensureTodayPick(),
         state.refreshReminder(),
