@@ -66,7 +66,6 @@ import feather from '@lobehub/fluent-emoji-3d/assets/1fab6.webp';
 import fish from '@lobehub/fluent-emoji-3d/assets/1f41f.webp';
 import fishingRod from '@lobehub/fluent-emoji-3d/assets/1f3a3.webp';
 import flag from '@lobehub/fluent-emoji-3d/assets/1f6a9.webp';
-import flamingo from '@lobehub/fluent-emoji-3d/assets/1f9a9.webp';
 import football from '@lobehub/fluent-emoji-3d/assets/26bd.webp';
 import footprints from '@lobehub/fluent-emoji-3d/assets/1f463.webp';
 import framedPicture from '@lobehub/fluent-emoji-3d/assets/1f5bc-fe0f.webp';
@@ -262,7 +261,6 @@ export const adventureIllustrations: Record<string, ImageSourcePropType> = {
   fish,
   fishingRod,
   flag,
-  flamingo,
   football,
   footprints,
   framedPicture,
