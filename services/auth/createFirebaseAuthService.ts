@@ -26,6 +26,7 @@ const ERROR_CODES: Record<string, AuthErrorCode> = {
   'auth/too-many-requests': 'tooManyAttempts',
   'auth/network-request-failed': 'network',
   'auth/timeout': 'network',
+  'auth/invalid-refresh-token': 'sessionExpired',
   'auth/invalid-user-token': 'sessionExpired',
   'auth/requires-recent-login': 'sessionExpired',
   'auth/user-disabled': 'sessionExpired',
