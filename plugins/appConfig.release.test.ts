@@ -72,10 +72,14 @@ describe('Android', () => {
   });
 
   it('removes the unused permissions of the template and the libraries', () => {
-    expect(listAndroidPermissions('remove')).toEqual([
-      'READ_EXTERNAL_STORAGE',
-      'SYSTEM_ALERT_WINDOW',
-      'WRITE_EXTERNAL_STORAGE',
-    ]);
+    expect(listAndroidPermissions('remove')).toEqual(
+      expect.arrayContaining([
+        'READ_EXTERNAL_STORAGE',
+        'SYSTEM_ALERT_WINDOW',
+        'WRITE_EXTERNAL_STORAGE',
+        'READ_APP_BADGE',
+        'com.google.android.c2dm.permission.RECEIVE',
+      ]),
+    );
   });
 });

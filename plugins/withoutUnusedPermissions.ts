@@ -1,0 +1,34 @@
+import { AndroidConfig, type ConfigPlugin } from 'expo/config-plugins';
+
+const UNUSED_PERMISSIONS = [
+  // From Expo's template and expo-file-system. Shared files stay in the app's own cache.
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  // From the native dependencies of expo-notifications: push messages and the install referrer.
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // From its dependency ShortcutBadger. The app sets no badge on any launcher.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
+/** Keeps these permissions out of the manifest that Gradle merges from every library. */
+const withoutUnusedPermissions: ConfigPlugin = (config) =>
+  AndroidConfig.Permissions.withBlockedPermissions(config, UNUSED_PERMISSIONS);
+
+export default withoutUnusedPermissions;
