@@ -28,6 +28,8 @@ function createPhoneProject(platform) {
     testPathIgnorePatterns: IGNORED_PATHS,
     moduleNameMapper,
     setupFilesAfterEnv: ['<rootDir>/testing/setupPhone.ts'],
+    // The preset transforms no .mjs file, and firebase imports one.
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       expoPattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
       ...otherPatterns,

@@ -13,6 +13,7 @@ import { Platform } from 'react-native';
 import { toDateKey } from '@/domain/dates';
 import type { AppServices } from '@/services/AppServices';
 import { type AccountServices, createAccountServices } from '@/services/createAccountServices';
+import { createPhoneServices } from '@/services/createPhoneServices';
 import { type AppStore, createAppStore } from '@/store/createAppStore';
 
 import { createPreviewServices } from './browser/createPreviewServices';
@@ -38,15 +39,13 @@ function connectEmulators(host: string, persistence: Persistence): AccountServic
   return createAccountServices(firebaseAuth, getEmulatorApiUrl(host));
 }
 
-async function createPlatformServices(): Promise<AppServices> {
+function createPlatformServices(): AppServices {
   if (Platform.OS === 'web') {
     return {
       ...createPreviewServices(),
       ...connectEmulators(LOOPBACK_HOST, browserLocalPersistence),
     };
   }
-  // Imported here because expo-notifications logs a warning as soon as a browser loads it.
-  const { createPhoneServices } = await import('@/services/createPhoneServices');
   const devServerHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK_HOST;
   return {
     ...createPhoneServices(),
@@ -57,7 +56,7 @@ async function createPlatformServices(): Promise<AppServices> {
 /** Creates the dev entry's services and store, after loading any sample that is pending. */
 export async function createDevEnvironment(): Promise<DevEnvironment> {
   const settings = await loadDevSettingsStore(AsyncStorage);
-  const services = createDevServices(await createPlatformServices(), settings);
+  const services = createDevServices(createPlatformServices(), settings);
 
   const { pendingSample } = settings.getState();
   if (pendingSample) {
