@@ -35,11 +35,16 @@ function splitWords(text: string): string[] {
     .filter(Boolean);
 }
 
+/** A bracket in a query is text, so a word beside one is indexed both with and without it. */
+function listIndexedWords(text: string): string[] {
+  return splitWords(text).flatMap((word) => [...new Set([word, word.replace(/[()]/g, '')])]);
+}
+
 function getWords(adventure: Adventure): AdventureWords {
   let words = wordCache.get(adventure);
   if (!words) {
-    const titleWords = splitWords(adventure.title);
-    const otherWords = splitWords([adventure.why, ...adventure.tags].join(' '));
+    const titleWords = listIndexedWords(adventure.title);
+    const otherWords = listIndexedWords([adventure.why, ...adventure.tags].join(' '));
     words = { titleWords, allWords: [...titleWords, ...otherWords] };
     wordCache.set(adventure, words);
   }
