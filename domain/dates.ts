@@ -44,7 +44,8 @@ export function getWeekStart(date: DateKey): DateKey {
 }
 
 export function listDates(start: DateKey, dayCount: number): DateKey[] {
-  return Array.from({ length: dayCount }, (_, index) => shiftDate(start, index));
+  const startInstant = parseDateKey(start);
+  return Array.from({ length: dayCount }, (_, index) => toDateKey(addDays(startInstant, index)));
 }
 
 export function listWeekDates(date: DateKey): DateKey[] {
