@@ -41,7 +41,8 @@ export function selectSwappedAdventure(state: AppState): Adventure | null {
   if (lastSwap?.date !== today) return null;
   const isAvailable =
     lastSwap.toAdventureId === state.dailyPicks.get(today)?.adventureId &&
-    selectCanOffer(state, lastSwap.from) &&
+    (lastSwap.wasChosenByUser || isSuitable(lastSwap.from, state.settings)) &&
+    !state.hiddenAdventureIds.has(lastSwap.from.id) &&
     !selectIsAdventureLocked(state, lastSwap.from);
   return isAvailable ? lastSwap.from : null;
 }

@@ -1,5 +1,10 @@
 import type { Adventure, Effort } from '@/domain/adventure';
-import { createChosenPick, createOfferedPick, type PickChange } from '@/domain/dailyPick';
+import {
+  createChosenPick,
+  createOfferedPick,
+  isChosenByUser,
+  type PickChange,
+} from '@/domain/dailyPick';
 import { type DateKey, parseDateKey } from '@/domain/dates';
 import type { DailyPick } from '@/domain/records';
 
@@ -18,7 +23,12 @@ export type PickResult = 'changed' | 'unchanged' | 'noneEligible';
 export interface PickSlice {
   /** Why Today has no card, if it has none. */
   pickFailure: 'noneEligible' | 'writeFailed' | null;
-  lastSwap: { date: DateKey; from: Adventure; toAdventureId: string } | null;
+  lastSwap: {
+    date: DateKey;
+    from: Adventure;
+    wasChosenByUser: boolean;
+    toAdventureId: string;
+  } | null;
   /** Offers an adventure if today lacks a valid one. Never rejects: a failure sets `pickFailure`. */
   ensureTodayPick: () => Promise<void>;
   swapAdventure: () => Promise<PickResult>;
@@ -71,19 +81,28 @@ export function createPickSlice(context: SliceContext): PickSlice {
     swapAdventure: () =>
       changePick(async (now) => {
         const from = selectTodayAdventure(get());
+        const previous = get().dailyPicks.get(get().today);
+        const wasChosenByUser = previous !== undefined && isChosenByUser(previous);
         const pick = createNextOffer(context, now);
         if (!pick) return 'noneEligible';
         await savePick({ ...pick, swapCount: pick.swapCount + 1 });
-        set({ lastSwap: from && { date: pick.date, from, toAdventureId: pick.adventureId } });
+        set({
+          lastSwap: from && {
+            date: pick.date,
+            from,
+            wasChosenByUser,
+            toAdventureId: pick.adventureId,
+          },
+        });
         return 'changed';
       }),
 
     undoSwap: () =>
       changePick(async (now) => {
         const adventure = selectSwappedAdventure(get());
-        return adventure
-          ? savePick(createOfferedPick(describeChange(adventure, now)))
-          : 'unchanged';
+        if (!adventure) return 'unchanged';
+        const createPick = get().lastSwap?.wasChosenByUser ? createChosenPick : createOfferedPick;
+        return savePick(createPick(describeChange(adventure, now)));
       }),
 
     changeEffort: (effort) =>
