@@ -14,11 +14,10 @@ export interface BillingSlice {
 
 export function createBillingSlice(context: SliceContext): BillingSlice {
   const { get, runExclusive, saveDeviceValue, services, set } = context;
-  // Increases with each refresh and saved answer, so that a slow refresh cannot undo a purchase.
+  // Increases with each refresh, purchase and restore, so that a slower refresh is ignored.
   let revision = 0;
 
   async function saveEntitlement(entitlement: Entitlement): Promise<void> {
-    revision += 1;
     const lastCheckedAt = services.getNow().toISOString();
     await runExclusive(() => saveDeviceValue('entitlement', { ...entitlement, lastCheckedAt }));
     set({ hasEntitlementCheckFailed: false });
@@ -35,19 +34,22 @@ export function createBillingSlice(context: SliceContext): BillingSlice {
         const entitlement = await services.billing.getEntitlement();
         if (requestRevision === revision) await saveEntitlement(entitlement);
       } catch {
-        set({ hasEntitlementCheckFailed: true });
+        if (requestRevision === revision) set({ hasEntitlementCheckFailed: true });
       }
     },
 
     async purchaseSubscription(productId) {
       const entitlement = await services.billing.purchase(productId);
       if (!entitlement) return 'cancelled';
+      revision += 1;
       await saveEntitlement(entitlement);
       return 'purchased';
     },
 
     async restoreSubscription() {
-      await saveEntitlement(await services.billing.restore());
+      const entitlement = await services.billing.restore();
+      revision += 1;
+      await saveEntitlement(entitlement);
       return get().isPremium ? 'restored' : 'nothingToRestore';
     },
   };
