@@ -74,8 +74,11 @@ export function createSliceContext(
     saveRecords: (edits) => commitRecords(edits.map(toPendingRecord)),
     async clearRecords() {
       await resetDeviceValue('syncCursor');
-      await database.removeRecords();
-      set(buildRecordState([]));
+      try {
+        await database.removeRecords();
+      } finally {
+        set(buildRecordState(database.listRecords()));
+      }
     },
     async saveDeviceValue(name, value) {
       await database.writeDeviceValue(name, value);

@@ -73,8 +73,11 @@ export class LocalDatabase {
     const recordKeys = (await this.storage.getAllKeys()).filter((key) =>
       [RECORDS_KEY_PREFIX, QUARANTINE_KEY_PREFIX].some((prefix) => key.startsWith(prefix)),
     );
-    await this.storage.multiRemove(recordKeys);
-    this.shards.clear();
+    // One key at a time, because a failed multiRemove does not say which keys it removed.
+    for (const key of recordKeys) {
+      await this.storage.multiRemove([key]);
+      this.shards.delete(key);
+    }
   }
 
   async removeDeviceValue(name: DeviceValueName): Promise<void> {
