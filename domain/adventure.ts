@@ -43,3 +43,8 @@ export interface SuitabilityFilters {
 export function isSuitable(adventure: Adventure, filters: SuitabilityFilters): boolean {
   return (adventure.isSeated || !filters.seatedOnly) && (adventure.isAtHome || !filters.atHomeOnly);
 }
+
+/** Core adventures are free; a pack's need premium. */
+export function isAvailable(adventure: Adventure, isPremium: boolean): boolean {
+  return adventure.packId === null || isPremium;
+}

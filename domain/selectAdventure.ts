@@ -1,4 +1,10 @@
-import { type Adventure, type Effort, isSuitable, type SuitabilityFilters } from './adventure';
+import {
+  type Adventure,
+  type Effort,
+  isAvailable,
+  isSuitable,
+  type SuitabilityFilters,
+} from './adventure';
 import { type DateKey, listDates, shiftDate } from './dates';
 import {
   countByKind,
@@ -39,7 +45,7 @@ function listEligible(input: SelectionInput): Adventure[] {
   return input.adventures.filter(
     (adventure) =>
       adventure.effort === input.effort &&
-      (adventure.packId === null || input.isPremium) &&
+      isAvailable(adventure, input.isPremium) &&
       isSuitable(adventure, input.filters) &&
       !input.hiddenAdventureIds.has(adventure.id) &&
       adventure.id !== currentAdventureId,

@@ -1,5 +1,5 @@
 import { findAdventure } from '@/catalogue';
-import { type Adventure, isSuitable } from '@/domain/adventure';
+import { type Adventure, isAvailable, isSuitable } from '@/domain/adventure';
 import { isChosenByUser } from '@/domain/dailyPick';
 
 import type { AppState } from './AppState';
@@ -32,17 +32,17 @@ export function selectNeedsPick(state: AppState): boolean {
 /** A pack adventure needs premium, except that today's pick stays open after premium lapses. */
 export function selectIsAdventureLocked(state: AppState, adventure: Adventure): boolean {
   const isTodayPick = state.dailyPicks.get(state.today)?.adventureId === adventure.id;
-  return adventure.packId !== null && !state.isPremium && !isTodayPick;
+  return !isAvailable(adventure, state.isPremium) && !isTodayPick;
 }
 
 /** Returns the adventure that "Back to the last one" would restore, if any. */
 export function selectSwappedAdventure(state: AppState): Adventure | null {
   const { lastSwap, today } = state;
   if (lastSwap?.date !== today) return null;
-  const isAvailable =
+  const canRestore =
     lastSwap.toAdventureId === state.dailyPicks.get(today)?.adventureId &&
     (lastSwap.wasChosenByUser || isSuitable(lastSwap.from, state.settings)) &&
     !state.hiddenAdventureIds.has(lastSwap.from.id) &&
     !selectIsAdventureLocked(state, lastSwap.from);
-  return isAvailable ? lastSwap.from : null;
+  return canRestore ? lastSwap.from : null;
 }

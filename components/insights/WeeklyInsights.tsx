@@ -1,0 +1,48 @@
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { Pager } from '@/components/ui/Pager';
+import { DAYS_IN_WEEK, getWeekStart, shiftDate } from '@/domain/dates';
+import { formatDateRange } from '@/domain/formatting';
+import { countByKind, listWeekCompletions } from '@/domain/history';
+import { calculateMovement, calculateRunway, rankKindsByMood } from '@/domain/insights';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useStreak } from '@/hooks/useStreak';
+
+import { KindMixCard } from './KindMixCard';
+import { KindMoodCard } from './KindMoodCard';
+import { MovementCard } from './MovementCard';
+import { RunwaySection } from './RunwaySection';
+
+export function WeeklyInsights(): ReactElement {
+  const history = useAppStore((state) => state.history);
+  const today = useAppStore((state) => state.today);
+  const streak = useStreak();
+  const [weeksAgo, setWeeksAgo] = useState(0);
+  const kindMoods = useMemo(() => rankKindsByMood(history.completions), [history]);
+
+  const weekStart = shiftDate(getWeekStart(today), -weeksAgo * DAYS_IN_WEEK);
+  const weekCompletions = listWeekCompletions(history, weekStart);
+  const hasEarlierWeek = (history.dates[0] ?? today) < weekStart;
+
+  return (
+    <>
+      <Pager
+        value={formatDateRange(weekStart, shiftDate(weekStart, DAYS_IN_WEEK - 1))}
+        previousLabel="Previous week"
+        nextLabel="Next week"
+        onPrevious={hasEarlierWeek ? () => setWeeksAgo(weeksAgo + 1) : null}
+        onNext={weeksAgo > 0 ? () => setWeeksAgo(weeksAgo - 1) : null}
+      />
+      <MovementCard
+        title={weeksAgo === 0 ? 'Movement this week' : 'Movement that week'}
+        movement={calculateMovement(weekCompletions)}
+      />
+      <KindMixCard title="Your mix" kindCounts={countByKind(weekCompletions)} />
+      <RunwaySection
+        title="Your habit runway"
+        runway={calculateRunway(history, streak.current, today)}
+      />
+      <KindMoodCard kindMoods={kindMoods} />
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
+import { type ReactElement, useContext } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import type { TabParams } from '@/constants/routes';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+const TAB_ICONS: Record<keyof TabParams, { active: IconName; inactive: IconName }> = {
+  Today: { active: 'sunny', inactive: 'sunny-outline' },
+  Library: { active: 'library', inactive: 'library-outline' },
+  Calendar: { active: 'calendar', inactive: 'calendar-outline' },
+  Insights: { active: 'stats-chart', inactive: 'stats-chart-outline' },
+};
+
+/** The width that the longest label, "Calendar", needs at Standard text size. */
+const LABEL_WIDTH = 78;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { cardStyle, colors, contentWidth, isHighContrast } = useTheme();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const barWidth = contentWidth + SPACE.md;
+  const maxLabelScale = Math.max(1, barWidth / state.routes.length / LABEL_WIDTH - 0.1);
+
+  return (
+    <View
+      testID="tab-bar"
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      style={[
+        styles.container,
+        {
+          left: insets.left,
+          right: insets.right,
+          paddingBottom: Math.max(SPACE.xs, insets.bottom - SPACE.sm),
+        },
+      ]}
+    >
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, isHighContrast ? 0 : 0.55]}
+        style={[StyleSheet.absoluteFill, styles.fade]}
+      />
+      <View
+        accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+        style={[styles.bar, cardStyle, { width: barWidth }]}
+      >
+        {state.routes.map(({ key, name }, index) => {
+          const isSelected = index === state.index;
+          const color = isSelected ? colors.onPrimary : colors.textSecondary;
+          const icons = TAB_ICONS[name as keyof TabParams];
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              label={name}
+              aria-selected={isSelected}
+              isRepeatable
+              onPress={() => navigation.navigate(name)}
+              style={[styles.tab, isSelected && { backgroundColor: colors.primary }]}
+            >
+              <Icon name={isSelected ? icons.active : icons.inactive} color={color} isFixedSize />
+              <AppText variant="caption" color={color} maxScale={maxLabelScale}>
+                {name}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', bottom: 0, alignItems: 'center', paddingTop: SPACE.xs },
+  fade: { pointerEvents: 'none' },
+  bar: { flexDirection: 'row', padding: SPACE.xxs, borderRadius: 36 },
+  tab: {
+    flex: 1,
+    minHeight: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: SPACE.xxs,
+    borderRadius: RADIUS.card + 2,
+  },
+});

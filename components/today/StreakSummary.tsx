@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { type ImageSourcePropType, StyleSheet } from 'react-native';
+
+import { PICTURES } from '@/components/illustrations/pictures';
+import { AppText } from '@/components/ui/AppText';
+import { MediaRow } from '@/components/ui/Layout';
+import { Picture } from '@/components/ui/Picture';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { formatCount } from '@/domain/formatting';
+import type { Streak } from '@/domain/streak';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useStreak } from '@/hooks/useStreak';
+import { useTheme } from '@/hooks/useTheme';
+
+interface StreakDescription {
+  picture: ImageSourcePropType;
+  title: string;
+  message: string;
+}
+
+const STREAK_RULE = 'One day off never breaks it.';
+
+function describeStreak({ current, longest }: Streak, totalCount: number): StreakDescription {
+  if (current > 0) {
+    const picture = current < 7 ? PICTURES.seedling : PICTURES.sunflower;
+    return { picture, title: `${current}-day streak`, message: STREAK_RULE };
+  }
+  if (totalCount === 0) {
+    return { picture: PICTURES.seedling, title: 'Your streak starts here', message: STREAK_RULE };
+  }
+  return {
+    picture: PICTURES.sunflower,
+    title: 'Welcome back',
+    message: `Your longest streak is ${formatCount(longest, 'day')}, with ${formatCount(totalCount, 'adventure')} so far.`,
+  };
+}
+
+export function StreakSummary(): ReactElement {
+  const { colors } = useTheme();
+  const totalCount = useAppStore((state) => state.history.completions.length);
+  const { picture, title, message } = describeStreak(useStreak(), totalCount);
+
+  return (
+    <MediaRow
+      accessible
+      role="group"
+      aria-label={`${title}. ${message}`}
+      leading={<Picture source={picture} size={44} />}
+      style={[styles.summary, { backgroundColor: colors.surfaceMuted }]}
+    >
+      <AppText variant="heading" maxScale={1.8}>
+        {title}
+      </AppText>
+      <AppText variant="secondary" maxScale={1.8}>
+        {message}
+      </AppText>
+    </MediaRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    paddingVertical: SPACE.sm,
+    paddingLeft: SPACE.xs,
+    paddingRight: SPACE.xs,
+    borderRadius: RADIUS.chip,
+  },
+});

@@ -1,0 +1,16 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useCallback, useId } from 'react';
+
+/** `useKeepAwake` would last until unmount, and the navigator keeps covered screens mounted. */
+export function useKeepAwakeWhileFocused(): void {
+  const tag = useId();
+
+  useFocusEffect(
+    useCallback(() => {
+      // If either call rejects, the screen only dims as usual.
+      activateKeepAwakeAsync(tag).catch(() => {});
+      return () => void deactivateKeepAwake(tag).catch(() => {});
+    }, [tag]),
+  );
+}
