@@ -7,10 +7,16 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect, useMemo } from 'react';
 
+import { OwnerConflictDialog } from '@/components/account/OwnerConflictDialog';
 import type { RootParams } from '@/constants/routes';
 import { useAppStore, useServices } from '@/hooks/useAppStore';
 import { useTheme } from '@/hooks/useTheme';
 
+import { AccountScreen } from './account/AccountScreen';
+import { DeleteAccountScreen } from './account/DeleteAccountScreen';
+import { ResetPasswordScreen } from './account/ResetPasswordScreen';
+import { SignInScreen } from './account/SignInScreen';
+import { SignUpScreen } from './account/SignUpScreen';
 import { AdventureScreen } from './adventure/AdventureScreen';
 import { BackdateScreen } from './adventure/BackdateScreen';
 import { CompleteScreen } from './adventure/CompleteScreen';
@@ -80,6 +86,9 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Suitability" component={SuitabilityScreen} />
             <Stack.Screen name="HiddenAdventures" component={HiddenAdventuresScreen} />
             <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+            <Stack.Screen name="Account" component={AccountScreen} />
+            <Stack.Screen name="SignUp" component={SignUpScreen} />
+            <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           </Stack.Group>
         ) : (
           <Stack.Screen
@@ -91,8 +100,11 @@ export function RootNavigator(): ReactElement {
         {/* Reachable from Onboarding too. The key closes these screens when it starts or ends. */}
         <Stack.Group navigationKey={String(isOnboarded)}>
           <Stack.Screen name="Document" component={DocumentScreen} />
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
         </Stack.Group>
       </Stack.Navigator>
+      <OwnerConflictDialog />
     </NavigationContainer>
   );
 }

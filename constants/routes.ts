@@ -35,6 +35,11 @@ export type RootParams = {
   Suitability: undefined;
   HiddenAdventures: undefined;
   Subscription: undefined;
+  Account: undefined;
+  SignUp: undefined;
+  SignIn: { email: string } | undefined;
+  ResetPassword: { email: string };
+  DeleteAccount: undefined;
   Document: { documentId: DocumentId };
 };
 

@@ -49,6 +49,14 @@ export function formatHour(hour: number): string {
   return formatTime(new Date(Date.UTC(2000, 0, 1, hour)).toISOString());
 }
 
+/** Formats the local time of an ISO timestamp, as "9:30" or "9:30 AM". */
+export function formatTimestampTime(timestamp: string): string {
+  const time = new Date(timestamp);
+  return formatTime(
+    new Date(Date.UTC(2000, 0, 1, time.getHours(), time.getMinutes())).toISOString(),
+  );
+}
+
 /** "1 day", "2 days" */
 export function formatCount(count: number, singularNoun: string): string {
   return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;

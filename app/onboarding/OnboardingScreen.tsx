@@ -16,6 +16,8 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import type { ScreenProps } from '@/constants/routes';
 import { useAppStore } from '@/hooks/useAppStore';
 
+export const REMINDER_STEP_INDEX = 2;
+
 const STEPS = [
   <>
     <WelcomeHeader />
@@ -46,6 +48,7 @@ const STEPS = [
 export function OnboardingScreen({ navigation, route }: ScreenProps<'Onboarding'>): ReactElement {
   const { stepIndex } = route.params;
   const acceptDisclaimer = useAppStore((state) => state.acceptDisclaimer);
+  const isSignedIn = useAppStore((state) => state.user !== null);
   const stepLabel = `Step ${stepIndex + 1} of ${STEPS.length}`;
   const mainButton =
     stepIndex === STEPS.length - 1 ? (
@@ -63,8 +66,20 @@ export function OnboardingScreen({ navigation, route }: ScreenProps<'Onboarding'
     );
 
   if (stepIndex === 0) {
+    const footer = (
+      <>
+        {mainButton}
+        {!isSignedIn && (
+          <Button
+            label="I already have an account"
+            variant="quiet"
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        )}
+      </>
+    );
     return (
-      <Screen isCentered footer={mainButton}>
+      <Screen isCentered footer={footer}>
         {STEPS[stepIndex]}
         <AppText variant="secondary" isCentered>
           {stepLabel}

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
+import { AccountRow } from '@/components/account/AccountRow';
 import { describeSubscription } from '@/components/paywall/describeSubscription';
 import { DataControls } from '@/components/settings/DataControls';
 import { ReminderControls } from '@/components/settings/ReminderControls';
@@ -86,6 +87,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         />
       </List>
       <List>
+        <AccountRow />
         <ListRow
           icon="star"
           title="Daylark Plus"

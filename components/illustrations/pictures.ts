@@ -10,6 +10,7 @@ import medal from '@lobehub/fluent-emoji-3d/assets/1f3c5.webp';
 import trophy from '@lobehub/fluent-emoji-3d/assets/1f3c6.webp';
 import calendar from '@lobehub/fluent-emoji-3d/assets/1f4c5.webp';
 import notebook from '@lobehub/fluent-emoji-3d/assets/1f4d4.webp';
+import mailbox from '@lobehub/fluent-emoji-3d/assets/1f4ec.webp';
 import padlock from '@lobehub/fluent-emoji-3d/assets/1f512.webp';
 import bell from '@lobehub/fluent-emoji-3d/assets/1f514.webp';
 import telescope from '@lobehub/fluent-emoji-3d/assets/1f52d.webp';
@@ -36,6 +37,7 @@ export const PICTURES = {
   compass,
   glowingStar,
   leaves,
+  mailbox,
   notebook,
   padlock,
   partyPopper,

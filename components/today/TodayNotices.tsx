@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AccountNotice } from '@/components/account/AccountNotice';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useAppStore } from '@/hooks/useAppStore';
@@ -20,6 +21,7 @@ export function TodayNotices(): ReactElement {
           <Button label="OK" variant="secondary" isCompact onPress={dismissCorruptionNotice} />
         </Notice>
       )}
+      <AccountNotice />
     </>
   );
 }

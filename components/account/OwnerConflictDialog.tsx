@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Notice } from '@/components/ui/Notice';
+import { formatCount } from '@/domain/formatting';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { selectAccountStatus } from '@/store/sync/accountSelectors';
+
+function describeReplacement(pendingCount: number): string {
+  if (pendingCount === 0) return 'Replacing removes them from this phone. They are all backed up.';
+  const verb = pendingCount === 1 ? 'is' : 'are';
+  return `${formatCount(pendingCount, 'adventure')} on this phone ${verb} not backed up, and would be lost if you replace them.`;
+}
+
+/** Derived from stored state and shown over any screen, so that it returns after a restart. */
+export function OwnerConflictDialog(): ReactElement | null {
+  const hasConflict = useAppStore(selectAccountStatus) === 'ownerConflict';
+  const email = useAppStore((state) => state.user?.email);
+  const isOwnerUnknown = useAppStore((state) => state.accountLink.isOwnerUnknown);
+  const pendingCount = useAppStore((state) => state.pendingCompletionCount);
+  const resolveOwnerConflict = useAppStore((state) => state.resolveOwnerConflict);
+  const signOut = useAppStore((state) => state.signOut);
+  const { hasFailed, isPending, run } = useAsyncAction();
+
+  if (!hasConflict) return null;
+  const ownership = isOwnerUnknown ? 'may belong' : 'belong';
+  return (
+    <Dialog
+      title="Keep this phone’s adventures?"
+      message={`They ${ownership} to another account. You are now signed in as ${email}.`}
+      cancelLabel="Cancel and sign out"
+      onCancel={() => run(signOut)}
+    >
+      <Notice
+        tone={pendingCount > 0 ? 'warning' : 'info'}
+        message={describeReplacement(pendingCount)}
+      />
+      {hasFailed && (
+        <Notice
+          tone="error"
+          message="That did not finish. Check that your phone has free space, then try again."
+        />
+      )}
+      <Button
+        label="Add them to this account"
+        isDisabled={isPending}
+        onPress={() => run(() => resolveOwnerConflict('merge'))}
+      />
+      <Button
+        label="Replace them with this account’s"
+        variant="danger"
+        isDisabled={isPending}
+        onPress={() => run(() => resolveOwnerConflict('replace'))}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+
+import { PICTURES } from '@/components/illustrations/pictures';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import type { IconName } from '@/components/ui/Icon';
+import { IconLabel } from '@/components/ui/IconLabel';
+import { Spotlight } from '@/components/ui/Spotlight';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useTheme } from '@/hooks/useTheme';
+
+const BENEFITS: { icon: IconName; label: string }[] = [
+  { icon: 'cloud-done', label: 'Every note is backed up' },
+  { icon: 'phone-portrait', label: 'Move easily to a new phone' },
+  { icon: 'lock-closed', label: 'Other users cannot see it' },
+];
+
+export function SignedOutView(): ReactElement {
+  const { colors } = useTheme();
+  const navigation = useAppNavigation();
+  const hasOwner = useAppStore((state) => state.accountLink.userId !== null);
+
+  const signUp = { label: 'Create a free account', onPress: () => navigation.navigate('SignUp') };
+  const signIn = { label: 'Sign in', onPress: () => navigation.navigate('SignIn') };
+  const footer = (
+    <>
+      <Button {...(hasOwner ? signIn : signUp)} />
+      <Button {...(hasOwner ? signUp : signIn)} variant="secondary" />
+    </>
+  );
+
+  return (
+    <StackScreen footer={footer}>
+      <Spotlight
+        picture={PICTURES.cloud}
+        headingLevel={1}
+        title={hasOwner ? 'You are signed out' : 'Keep your adventures safe'}
+        message={
+          hasOwner
+            ? 'Your adventures are still on this phone. Sign in to carry on backing up.'
+            : 'An account is free, and Daylark works without one too.'
+        }
+      />
+      <Card>
+        {BENEFITS.map((benefit) => (
+          <IconLabel key={benefit.label} {...benefit} variant="body" iconColor={colors.primary} />
+        ))}
+      </Card>
+    </StackScreen>
+  );
+}
