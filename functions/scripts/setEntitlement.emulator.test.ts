@@ -1,4 +1,5 @@
-import { spawnSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
 
 import { EMULATOR_PROJECT_ID } from '@/dev/emulators';
 
@@ -12,8 +13,7 @@ beforeEach(async () => {
 
 function runCommand(...args: string[]) {
   const npmArgs = ['run', '--silent', 'entitlement', '--', ...args];
-  return spawnSync('npm', [...npmArgs, '--project', EMULATOR_PROJECT_ID], {
-    encoding: 'utf8',
+  return promisify(execFile)('npm', [...npmArgs, '--project', EMULATOR_PROJECT_ID], {
     env: process.env,
   });
 }
@@ -34,7 +34,7 @@ test('an account is free until it is granted premium', async () => {
 test('grants premium to that address alone, until the end of a date', async () => {
   const otherUser = await createTestUser();
 
-  runCommand('grant', user.email.toUpperCase(), '--until', '2030-06-30');
+  await runCommand('grant', user.email.toUpperCase(), '--until', '2030-06-30');
 
   expect(await fetchEntitlement()).toMatchObject({
     premium: true,
@@ -44,24 +44,24 @@ test('grants premium to that address alone, until the end of a date', async () =
 });
 
 test('revokes a grant that has no end date', async () => {
-  runCommand('grant', user.email);
+  await runCommand('grant', user.email);
   expect(await fetchEntitlement()).toMatchObject({ premium: true, expiresAt: null });
 
-  runCommand('revoke', user.email);
+  await runCommand('revoke', user.email);
 
   expect((await fetchEntitlement()).premium).toBe(false);
 });
 
-test('fails for an address with no account', () => {
-  expect(runCommand('grant', `unknown-${user.email}`)).toMatchObject({
-    status: 1,
+test('fails for an address with no account', async () => {
+  await expect(runCommand('grant', `unknown-${user.email}`)).rejects.toMatchObject({
+    code: 1,
     stderr: expect.stringContaining('no user record'),
   });
 });
 
 test('fails for an impossible date, and grants nothing', async () => {
-  expect(runCommand('grant', user.email, '--until', '2030-02-30')).toMatchObject({
-    status: 1,
+  await expect(runCommand('grant', user.email, '--until', '2030-02-30')).rejects.toMatchObject({
+    code: 1,
     stderr: expect.stringContaining('--until must be a date'),
   });
   expect((await fetchEntitlement()).premium).toBe(false);
