@@ -18,7 +18,7 @@ export const DOCUMENTS = {
       },
       {
         heading: 'You decide',
-        body: 'You take part at your own risk. Stop if you feel pain, dizzy or short of breath.',
+        body: 'You take part at your own risk. Stop if you have pain, feel dizzy or cannot catch your breath.',
       },
       {
         heading: 'Ask your doctor',

@@ -65,7 +65,7 @@ export function JournalScreen({ navigation, route }: ScreenProps<'Journal'>): Re
           onNext={month < toMonthKey(today) ? () => setMonth(shiftMonth(month, 1)) : null}
         />
         <Spotlight
-          picture={PICTURES.notebook}
+          picture={PICTURES.openBook}
           title={hasCompletions ? formatCount(completions.length, 'adventure') : 'Nothing to print'}
           message={
             hasCompletions

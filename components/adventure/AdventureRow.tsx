@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { PictureTile } from '@/components/illustrations/PictureTile';
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+
 import { MediaRow } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { EFFORT_LABELS, KIND_LABELS } from '@/constants/labels';
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function AdventureRow({ adventure, onSelect }: Props): ReactElement {
-  const { cardStyle, colors } = useTheme();
+  const { cardStyle } = useTheme();
   const { title, kind, effort, minutes, illustrationId } = adventure;
   return (
     <Touchable
@@ -25,10 +25,7 @@ export function AdventureRow({ adventure, onSelect }: Props): ReactElement {
       onPress={() => onSelect(adventure)}
       style={[styles.row, cardStyle]}
     >
-      <MediaRow
-        leading={<PictureTile kind={kind} illustrationId={illustrationId} />}
-        trailing={<Icon name="chevron-forward" color={colors.textSecondary} size={20} />}
-      >
+      <MediaRow leading={<PictureTile kind={kind} illustrationId={illustrationId} />}>
         <AppText variant="heading">{title}</AppText>
         <AppText variant="secondary">
           {KIND_LABELS[kind]} · {EFFORT_LABELS[effort]} · {`${minutes}\u00a0min`}
@@ -39,5 +36,5 @@ export function AdventureRow({ adventure, onSelect }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { padding: SPACE.sm, paddingRight: SPACE.xs, borderRadius: RADIUS.row },
+  row: { padding: SPACE.sm, borderRadius: RADIUS.row },
 });

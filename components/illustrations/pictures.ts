@@ -9,7 +9,7 @@ import partyPopper from '@lobehub/fluent-emoji-3d/assets/1f389.webp';
 import medal from '@lobehub/fluent-emoji-3d/assets/1f3c5.webp';
 import trophy from '@lobehub/fluent-emoji-3d/assets/1f3c6.webp';
 import calendar from '@lobehub/fluent-emoji-3d/assets/1f4c5.webp';
-import notebook from '@lobehub/fluent-emoji-3d/assets/1f4d4.webp';
+import openBook from '@lobehub/fluent-emoji-3d/assets/1f4d6.webp';
 import mailbox from '@lobehub/fluent-emoji-3d/assets/1f4ec.webp';
 import padlock from '@lobehub/fluent-emoji-3d/assets/1f512.webp';
 import bell from '@lobehub/fluent-emoji-3d/assets/1f514.webp';
@@ -38,7 +38,7 @@ export const PICTURES = {
   glowingStar,
   leaves,
   mailbox,
-  notebook,
+  openBook,
   padlock,
   partyPopper,
   seedling,

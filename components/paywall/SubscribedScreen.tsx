@@ -26,7 +26,7 @@ export function SubscribedScreen({ isNew }: { isNew: boolean }): ReactElement {
         picture={isNew ? PICTURES.partyPopper : PICTURES.glowingStar}
         headingLevel={1}
         title={title}
-        message={`Everything is unlocked. ${describeSubscription(entitlement, true)}.`}
+        message={`Everything is unlocked.\n${describeSubscription(entitlement, true)}.`}
       />
     </Screen>
   );

@@ -34,7 +34,7 @@ function DayMark({ kind, isToday, size }: DayMarkProps): ReactElement {
       style={[
         styles.mark,
         { width: size, height: size },
-        kind ? { backgroundColor: colors[kind].text } : emptyStyle,
+        kind ? { backgroundColor: colors[kind].fill } : emptyStyle,
       ]}
     >
       {kind && (

@@ -16,7 +16,8 @@ interface Props {
 
 /** One side of a stepper or pager. */
 export function IconButton({ label, icon, onPress, isDisabled }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isHighContrast } = useTheme();
+  const borderColor = isHighContrast ? colors.primary : 'transparent';
   return (
     <Touchable
       label={label}
@@ -25,7 +26,7 @@ export function IconButton({ label, icon, onPress, isDisabled }: Props): ReactEl
       isRepeatable
       style={[
         styles.button,
-        { borderColor: colors.primary, backgroundColor: colors.surface },
+        { borderColor, backgroundColor: `${colors.primary}1F` },
         isDisabled && styles.disabled,
       ]}
     >
@@ -43,5 +44,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.chip,
     borderWidth: 2,
   },
-  disabled: { opacity: 0.3 },
+  disabled: { opacity: 0.35 },
 });

@@ -9,11 +9,11 @@ interface LayoutProps extends ViewProps {
 }
 
 export function Column({ gap = 'sm', style, ...props }: LayoutProps): ReactElement {
-  return <View {...props} style={[{ gap: SPACE[gap] }, style]} />;
+  return <View {...props} style={[gapStyles[gap], style]} />;
 }
 
 export function Row({ gap = 'xs', style, ...props }: LayoutProps): ReactElement {
-  return <View {...props} style={[styles.row, { gap: SPACE[gap] }, style]} />;
+  return <View {...props} style={[styles.row, gapStyles[gap], style]} />;
 }
 
 interface MediaRowProps extends ViewProps {
@@ -88,6 +88,15 @@ export function Grid({
     </Column>
   );
 }
+
+const gapStyles = StyleSheet.create({
+  xxs: { gap: SPACE.xxs },
+  xs: { gap: SPACE.xs },
+  sm: { gap: SPACE.sm },
+  md: { gap: SPACE.md },
+  lg: { gap: SPACE.lg },
+  xl: { gap: SPACE.xl },
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

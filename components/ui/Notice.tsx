@@ -47,7 +47,7 @@ export function Notice({
     },
     error: { accent: colors.danger, text: colors.danger, backgroundColor: colors.surface },
   }[tone];
-  const hasBorder = isHighContrast || tone === 'error';
+  const hasStrongBorder = isHighContrast || tone === 'error';
   const alertText = isAlert ? [title, message].filter(Boolean).join('. ') : null;
   const ref = useScrollIntoView(alertText);
   useAnnounceMessage(alertText);
@@ -57,8 +57,8 @@ export function Notice({
       ref={ref}
       style={[
         styles.notice,
-        { backgroundColor },
-        hasBorder && { borderWidth: 2, borderColor: accent },
+        { backgroundColor, borderColor: `${accent}30` },
+        hasStrongBorder && { borderWidth: 2, borderColor: accent },
       ]}
     >
       <MediaRow isTopAligned leading={<Icon name={icon} color={accent} size={26} />}>
@@ -77,5 +77,5 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: SPACE.sm, gap: SPACE.xs, borderRadius: RADIUS.chip },
+  notice: { padding: SPACE.sm, gap: SPACE.xs, borderWidth: 1, borderRadius: RADIUS.chip },
 });

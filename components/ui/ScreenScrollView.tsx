@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
@@ -14,7 +14,8 @@ interface Props {
 }
 
 export function ScreenScrollView({ bottomInset, scrollKey, children }: Props): ReactElement {
-  const { reduceMotion } = useTheme();
+  const { colors, reduceMotion } = useTheme();
+  const [isScrolled, setIsScrolled] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewport = useRef({ offset: 0, height: 0 });
@@ -44,10 +45,12 @@ export function ScreenScrollView({ bottomInset, scrollKey, children }: Props): R
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => {
         viewport.current.offset = nativeEvent.contentOffset.y;
+        setIsScrolled(nativeEvent.contentOffset.y > 0);
       }}
       onLayout={({ nativeEvent }) => {
         viewport.current.height = nativeEvent.layout.height;
       }}
+      style={[styles.scrollView, isScrolled && { borderTopColor: colors.divider }]}
       contentContainerStyle={styles.grow}
     >
       <View ref={contentRef} style={[styles.grow, { paddingBottom: bottomInset }]}>
@@ -58,5 +61,6 @@ export function ScreenScrollView({ bottomInset, scrollKey, children }: Props): R
 }
 
 const styles = StyleSheet.create({
+  scrollView: { borderTopWidth: 1, borderTopColor: 'transparent' },
   grow: { flexGrow: 1 },
 });

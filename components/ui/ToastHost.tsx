@@ -15,6 +15,7 @@ import type { ToastContent } from './showToast';
 import { Touchable } from './Touchable';
 
 const VISIBLE_MS = 7000;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 /** A toast cannot scroll, so its text stops growing while it still fits a small phone. */
 const MAX_TEXT_SCALE = 1.4;
 
@@ -35,7 +36,7 @@ function ToastCard({
       style={[
         styles.card,
         cardStyle,
-        { width: contentWidth, borderWidth: 2, borderColor: colors.primary },
+        { width: contentWidth + SPACE.md, borderWidth: 2, borderColor: colors.primary },
       ]}
     >
       <MediaRow
@@ -71,15 +72,13 @@ export function ToastHost(): ReactElement {
     <Toast
       type="app"
       config={TOAST_CONFIG}
-      topOffset={insets.top + SPACE.xxs}
+      topOffset={insets.top}
       visibilityTime={VISIBLE_MS}
       swipeable={false}
       animationConfig={reduceMotion ? NO_ANIMATION : undefined}
     />
   );
 }
-
-const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const styles = StyleSheet.create({
   card: { padding: SPACE.sm, borderRadius: RADIUS.row },
