@@ -1,7 +1,7 @@
 import { set } from 'date-fns/set';
 
 import { adventures } from '@/catalogue';
-import type { Adventure } from '@/domain/adventure';
+import { type Adventure, KINDS } from '@/domain/adventure';
 import { type DateKey, listDates, parseDateKey, shiftDate } from '@/domain/dates';
 import { buildHistory } from '@/domain/history';
 import { listEarnedMilestones } from '@/domain/milestones';
@@ -36,13 +36,13 @@ const ENJOYED_CHOICES = [true, true, true, false, null];
 const NOTES = [
   'Better than I expected. I’ll do it again.',
   'Slow to start, then I lost track of time.',
-  'Told Margaret about it over a cup of tea.',
+  'Told a neighbour about it over some tea.',
   'It brought back a summer I had forgotten.',
   'Harder than it looked, but I finished it.',
   'Just the thing for a grey, wet afternoon.',
   'Did it after breakfast with the radio on.',
   'Made me laugh out loud, all on my own 😄',
-  'I’d like to try this one with Zoë next.',
+  'I’d like to try this one at the café next.',
   'Took a short rest halfway. Glad I went on.',
   'A small thing, and it lifted the whole day.',
   'Not quite my sort of thing, but good to try.',
@@ -88,10 +88,10 @@ function createCompletion(
 
 function createDay(
   date: DateKey,
+  adventure: Adventure,
   isDayOff: boolean,
   random: RandomSource,
 ): { pick: DailyPick; completions: Completion[] } {
-  const adventure = chooseItem(coreAdventures, random);
   const sameEffort = coreAdventures.filter(({ effort }) => effort === adventure.effort);
   const drawCount = Math.floor(random() * (MAX_SWAP_COUNT + 1));
   const swappedIds = new Set(
@@ -135,9 +135,12 @@ function listMilestones(completions: readonly Completion[]): Milestone[] {
  */
 export function createSampleHistory({ dayCount, today, seed }: SampleHistoryOptions): TypedData[] {
   const random = createSeededRandom(seed);
-  const days = listDates(shiftDate(today, -dayCount), dayCount).map((date, index) =>
-    createDay(date, index < dayCount - 1 && random() < DAY_OFF_PROBABILITY, random),
-  );
+  const days = listDates(shiftDate(today, -dayCount), dayCount).map((date, index) => {
+    // The kinds rotate, which balances each week as the app's own picks do.
+    const candidates = coreAdventures.filter(({ kind }) => kind === KINDS[index % KINDS.length]);
+    const isDayOff = index < dayCount - 1 && random() < DAY_OFF_PROBABILITY;
+    return createDay(date, chooseItem(candidates, random), isDayOff, random);
+  });
   const completions = days.flatMap((day) => day.completions);
   return [
     ...days.map(({ pick }): TypedData => ({ type: 'dailyPick', data: pick })),
