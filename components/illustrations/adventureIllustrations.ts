@@ -6,7 +6,6 @@ import balletShoes from '@lobehub/fluent-emoji-3d/assets/1fa70.webp';
 import balloon from '@lobehub/fluent-emoji-3d/assets/1f388.webp';
 import basket from '@lobehub/fluent-emoji-3d/assets/1f9fa.webp';
 import beads from '@lobehub/fluent-emoji-3d/assets/1f4ff.webp';
-import bell from '@lobehub/fluent-emoji-3d/assets/1f514.webp';
 import bicycle from '@lobehub/fluent-emoji-3d/assets/1f6b2.webp';
 import bird from '@lobehub/fluent-emoji-3d/assets/1f426.webp';
 import birthdayCake from '@lobehub/fluent-emoji-3d/assets/1f382.webp';
@@ -14,9 +13,10 @@ import blownLeaves from '@lobehub/fluent-emoji-3d/assets/1f343.webp';
 import bookmark from '@lobehub/fluent-emoji-3d/assets/1f516.webp';
 import books from '@lobehub/fluent-emoji-3d/assets/1f4da.webp';
 import bowAndArrow from '@lobehub/fluent-emoji-3d/assets/1f3f9.webp';
-import bowlWithSpoon from '@lobehub/fluent-emoji-3d/assets/1f963.webp';
 import bowling from '@lobehub/fluent-emoji-3d/assets/1f3b3.webp';
+import bowlWithSpoon from '@lobehub/fluent-emoji-3d/assets/1f963.webp';
 import boxingGlove from '@lobehub/fluent-emoji-3d/assets/1f94a.webp';
+import bread from '@lobehub/fluent-emoji-3d/assets/1f35e.webp';
 import bricks from '@lobehub/fluent-emoji-3d/assets/1f9f1.webp';
 import bridge from '@lobehub/fluent-emoji-3d/assets/1f309.webp';
 import bus from '@lobehub/fluent-emoji-3d/assets/1f68c.webp';
@@ -28,18 +28,14 @@ import candle from '@lobehub/fluent-emoji-3d/assets/1f56f-fe0f.webp';
 import canoe from '@lobehub/fluent-emoji-3d/assets/1f6f6.webp';
 import castle from '@lobehub/fluent-emoji-3d/assets/1f3f0.webp';
 import cat from '@lobehub/fluent-emoji-3d/assets/1f408.webp';
-import chair from '@lobehub/fluent-emoji-3d/assets/1fa91.webp';
 import chilli from '@lobehub/fluent-emoji-3d/assets/1f336-fe0f.webp';
 import circusTent from '@lobehub/fluent-emoji-3d/assets/1f3aa.webp';
-import clapperBoard from '@lobehub/fluent-emoji-3d/assets/1f3ac.webp';
+import clappingHands from '@lobehub/fluent-emoji-3d/assets/1f44f.webp';
 import classicalBuilding from '@lobehub/fluent-emoji-3d/assets/1f3db-fe0f.webp';
 import closedBook from '@lobehub/fluent-emoji-3d/assets/1f4d5.webp';
-import cloud from '@lobehub/fluent-emoji-3d/assets/2601-fe0f.webp';
-import clubSuit from '@lobehub/fluent-emoji-3d/assets/2663-fe0f.webp';
 import coat from '@lobehub/fluent-emoji-3d/assets/1f9e5.webp';
 import coffee from '@lobehub/fluent-emoji-3d/assets/2615.webp';
 import coin from '@lobehub/fluent-emoji-3d/assets/1fa99.webp';
-import compass from '@lobehub/fluent-emoji-3d/assets/1f9ed.webp';
 import crab from '@lobehub/fluent-emoji-3d/assets/1f980.webp';
 import crayon from '@lobehub/fluent-emoji-3d/assets/1f58d-fe0f.webp';
 import crescentMoon from '@lobehub/fluent-emoji-3d/assets/1f319.webp';
@@ -48,6 +44,7 @@ import croissant from '@lobehub/fluent-emoji-3d/assets/1f950.webp';
 import crown from '@lobehub/fluent-emoji-3d/assets/1f451.webp';
 import crystalBall from '@lobehub/fluent-emoji-3d/assets/1f52e.webp';
 import daisy from '@lobehub/fluent-emoji-3d/assets/1f33c.webp';
+import danceShoe from '@lobehub/fluent-emoji-3d/assets/1f45e.webp';
 import desertIsland from '@lobehub/fluent-emoji-3d/assets/1f3dd-fe0f.webp';
 import dice from '@lobehub/fluent-emoji-3d/assets/1f3b2.webp';
 import dinosaur from '@lobehub/fluent-emoji-3d/assets/1f995.webp';
@@ -55,28 +52,30 @@ import dog from '@lobehub/fluent-emoji-3d/assets/1f415.webp';
 import door from '@lobehub/fluent-emoji-3d/assets/1f6aa.webp';
 import dove from '@lobehub/fluent-emoji-3d/assets/1f54a-fe0f.webp';
 import dragon from '@lobehub/fluent-emoji-3d/assets/1f409.webp';
+import dress from '@lobehub/fluent-emoji-3d/assets/1f457.webp';
 import droplet from '@lobehub/fluent-emoji-3d/assets/1f4a7.webp';
 import drum from '@lobehub/fluent-emoji-3d/assets/1f941.webp';
 import eagle from '@lobehub/fluent-emoji-3d/assets/1f985.webp';
 import ear from '@lobehub/fluent-emoji-3d/assets/1f442.webp';
-import electricPlug from '@lobehub/fluent-emoji-3d/assets/1f50c.webp';
 import envelope from '@lobehub/fluent-emoji-3d/assets/2709-fe0f.webp';
 import eye from '@lobehub/fluent-emoji-3d/assets/1f441-fe0f.webp';
+import eyes from '@lobehub/fluent-emoji-3d/assets/1f440.webp';
 import feather from '@lobehub/fluent-emoji-3d/assets/1fab6.webp';
 import fish from '@lobehub/fluent-emoji-3d/assets/1f41f.webp';
 import fishingRod from '@lobehub/fluent-emoji-3d/assets/1f3a3.webp';
 import flag from '@lobehub/fluent-emoji-3d/assets/1f6a9.webp';
+import flexedBiceps from '@lobehub/fluent-emoji-3d/assets/1f4aa.webp';
+import foot from '@lobehub/fluent-emoji-3d/assets/1f9b6.webp';
 import football from '@lobehub/fluent-emoji-3d/assets/26bd.webp';
-import footprints from '@lobehub/fluent-emoji-3d/assets/1f463.webp';
 import framedPicture from '@lobehub/fluent-emoji-3d/assets/1f5bc-fe0f.webp';
 import frog from '@lobehub/fluent-emoji-3d/assets/1f438.webp';
+import gear from '@lobehub/fluent-emoji-3d/assets/2699-fe0f.webp';
 import gift from '@lobehub/fluent-emoji-3d/assets/1f381.webp';
 import giraffe from '@lobehub/fluent-emoji-3d/assets/1f992.webp';
 import glassOfMilk from '@lobehub/fluent-emoji-3d/assets/1f95b.webp';
 import globe from '@lobehub/fluent-emoji-3d/assets/1f30d.webp';
 import goat from '@lobehub/fluent-emoji-3d/assets/1f410.webp';
-import graduationCap from '@lobehub/fluent-emoji-3d/assets/1f393.webp';
-import grapes from '@lobehub/fluent-emoji-3d/assets/1f347.webp';
+import handshake from '@lobehub/fluent-emoji-3d/assets/1f91d.webp';
 import headphones from '@lobehub/fluent-emoji-3d/assets/1f3a7.webp';
 import heart from '@lobehub/fluent-emoji-3d/assets/2764-fe0f.webp';
 import herb from '@lobehub/fluent-emoji-3d/assets/1f33f.webp';
@@ -88,10 +87,12 @@ import iceCream from '@lobehub/fluent-emoji-3d/assets/1f368.webp';
 import jar from '@lobehub/fluent-emoji-3d/assets/1fad9.webp';
 import jigsawPiece from '@lobehub/fluent-emoji-3d/assets/1f9e9.webp';
 import kite from '@lobehub/fluent-emoji-3d/assets/1fa81.webp';
+import knot from '@lobehub/fluent-emoji-3d/assets/1faa2.webp';
 import label from '@lobehub/fluent-emoji-3d/assets/1f3f7-fe0f.webp';
-import ladder from '@lobehub/fluent-emoji-3d/assets/1fa9c.webp';
+import ledger from '@lobehub/fluent-emoji-3d/assets/1f4d2.webp';
 import lemon from '@lobehub/fluent-emoji-3d/assets/1f34b.webp';
 import lightBulb from '@lobehub/fluent-emoji-3d/assets/1f4a1.webp';
+import lotus from '@lobehub/fluent-emoji-3d/assets/1fab7.webp';
 import loveLetter from '@lobehub/fluent-emoji-3d/assets/1f48c.webp';
 import magnifyingGlass from '@lobehub/fluent-emoji-3d/assets/1f50d.webp';
 import mantelClock from '@lobehub/fluent-emoji-3d/assets/1f570-fe0f.webp';
@@ -99,29 +100,29 @@ import microphone from '@lobehub/fluent-emoji-3d/assets/1f3a4.webp';
 import milkyWay from '@lobehub/fluent-emoji-3d/assets/1f30c.webp';
 import mirror from '@lobehub/fluent-emoji-3d/assets/1fa9e.webp';
 import mirrorBall from '@lobehub/fluent-emoji-3d/assets/1faa9.webp';
-import musicalNote from '@lobehub/fluent-emoji-3d/assets/1f3b5.webp';
+import musicalScore from '@lobehub/fluent-emoji-3d/assets/1f3bc.webp';
 import newspaper from '@lobehub/fluent-emoji-3d/assets/1f4f0.webp';
-import notebook from '@lobehub/fluent-emoji-3d/assets/1f4d3.webp';
 import numbers from '@lobehub/fluent-emoji-3d/assets/1f522.webp';
 import oldKey from '@lobehub/fluent-emoji-3d/assets/1f5dd-fe0f.webp';
 import onion from '@lobehub/fluent-emoji-3d/assets/1f9c5.webp';
 import openBook from '@lobehub/fluent-emoji-3d/assets/1f4d6.webp';
 import openHand from '@lobehub/fluent-emoji-3d/assets/1f590-fe0f.webp';
 import owl from '@lobehub/fluent-emoji-3d/assets/1f989.webp';
-import paddleAndBall from '@lobehub/fluent-emoji-3d/assets/1f3d3.webp';
 import paintbrush from '@lobehub/fluent-emoji-3d/assets/1f58c-fe0f.webp';
 import palette from '@lobehub/fluent-emoji-3d/assets/1f3a8.webp';
 import pancakes from '@lobehub/fluent-emoji-3d/assets/1f95e.webp';
+import park from '@lobehub/fluent-emoji-3d/assets/1f3de-fe0f.webp';
 import parrot from '@lobehub/fluent-emoji-3d/assets/1f99c.webp';
 import pear from '@lobehub/fluent-emoji-3d/assets/1f350.webp';
-import penNib from '@lobehub/fluent-emoji-3d/assets/2712-fe0f.webp';
 import pencil from '@lobehub/fluent-emoji-3d/assets/270f-fe0f.webp';
 import penguin from '@lobehub/fluent-emoji-3d/assets/1f427.webp';
+import penNib from '@lobehub/fluent-emoji-3d/assets/2712-fe0f.webp';
 import pianoKeys from '@lobehub/fluent-emoji-3d/assets/1f3b9.webp';
 import pickaxe from '@lobehub/fluent-emoji-3d/assets/26cf-fe0f.webp';
 import pie from '@lobehub/fluent-emoji-3d/assets/1f967.webp';
 import placeSetting from '@lobehub/fluent-emoji-3d/assets/1f37d-fe0f.webp';
 import playingCard from '@lobehub/fluent-emoji-3d/assets/1f0cf.webp';
+import popcorn from '@lobehub/fluent-emoji-3d/assets/1f37f.webp';
 import postbox from '@lobehub/fluent-emoji-3d/assets/1f4ee.webp';
 import pottedPlant from '@lobehub/fluent-emoji-3d/assets/1fab4.webp';
 import purse from '@lobehub/fluent-emoji-3d/assets/1f45b.webp';
@@ -152,7 +153,7 @@ import socks from '@lobehub/fluent-emoji-3d/assets/1f9e6.webp';
 import spaghetti from '@lobehub/fluent-emoji-3d/assets/1f35d.webp';
 import spanner from '@lobehub/fluent-emoji-3d/assets/1f527.webp';
 import speechBalloon from '@lobehub/fluent-emoji-3d/assets/1f4ac.webp';
-import spiral from '@lobehub/fluent-emoji-3d/assets/1f300.webp';
+import spoon from '@lobehub/fluent-emoji-3d/assets/1f944.webp';
 import star from '@lobehub/fluent-emoji-3d/assets/2b50.webp';
 import stew from '@lobehub/fluent-emoji-3d/assets/1f372.webp';
 import stopwatch from '@lobehub/fluent-emoji-3d/assets/23f1-fe0f.webp';
@@ -169,17 +170,15 @@ import television from '@lobehub/fluent-emoji-3d/assets/1f4fa.webp';
 import tennis from '@lobehub/fluent-emoji-3d/assets/1f3be.webp';
 import tent from '@lobehub/fluent-emoji-3d/assets/26fa.webp';
 import theatreMasks from '@lobehub/fluent-emoji-3d/assets/1f3ad.webp';
-import thunderstorm from '@lobehub/fluent-emoji-3d/assets/26c8-fe0f.webp';
+import thermometer from '@lobehub/fluent-emoji-3d/assets/1f321-fe0f.webp';
 import tin from '@lobehub/fluent-emoji-3d/assets/1f96b.webp';
 import tomato from '@lobehub/fluent-emoji-3d/assets/1f345.webp';
-import topHat from '@lobehub/fluent-emoji-3d/assets/1f3a9.webp';
 import torch from '@lobehub/fluent-emoji-3d/assets/1f526.webp';
 import trainer from '@lobehub/fluent-emoji-3d/assets/1f45f.webp';
 import tree from '@lobehub/fluent-emoji-3d/assets/1f333.webp';
 import trophy from '@lobehub/fluent-emoji-3d/assets/1f3c6.webp';
 import tulip from '@lobehub/fluent-emoji-3d/assets/1f337.webp';
 import turtle from '@lobehub/fluent-emoji-3d/assets/1f422.webp';
-import violin from '@lobehub/fluent-emoji-3d/assets/1f3bb.webp';
 import wave from '@lobehub/fluent-emoji-3d/assets/1f30a.webp';
 import wavingHand from '@lobehub/fluent-emoji-3d/assets/1f44b.webp';
 import window from '@lobehub/fluent-emoji-3d/assets/1fa9f.webp';
@@ -201,7 +200,6 @@ export const adventureIllustrations: Record<string, ImageSourcePropType> = {
   balloon,
   basket,
   beads,
-  bell,
   bicycle,
   bird,
   birthdayCake,
@@ -209,9 +207,10 @@ export const adventureIllustrations: Record<string, ImageSourcePropType> = {
   bookmark,
   books,
   bowAndArrow,
-  bowlWithSpoon,
   bowling,
+  bowlWithSpoon,
   boxingGlove,
+  bread,
   bricks,
   bridge,
   bus,
@@ -223,18 +222,14 @@ export const adventureIllustrations: Record<string, ImageSourcePropType> = {
   canoe,
   castle,
   cat,
-  chair,
   chilli,
   circusTent,
-  clapperBoard,
+  clappingHands,
   classicalBuilding,
   closedBook,
-  cloud,
-  clubSuit,
   coat,
   coffee,
   coin,
-  compass,
   crab,
   crayon,
   crescentMoon,
@@ -243,6 +238,7 @@ export const adventureIllustrations: Record<string, ImageSourcePropType> = {
   crown,
   crystalBall,
   daisy,
+  danceShoe,
   desertIsland,
   dice,
   dinosaur,
@@ -250,28 +246,30 @@ export const adventureIllustrations: Record<string, ImageSourcePropType> = {
   door,
   dove,
   dragon,
+  dress,
   droplet,
   drum,
   eagle,
   ear,
-  electricPlug,
   envelope,
   eye,
+  eyes,
   feather,
   fish,
   fishingRod,
   flag,
+  flexedBiceps,
+  foot,
   football,
-  footprints,
   framedPicture,
   frog,
+  gear,
   gift,
   giraffe,
   glassOfMilk,
   globe,
   goat,
-  graduationCap,
-  grapes,
+  handshake,
   headphones,
   heart,
   herb,
@@ -283,10 +281,12 @@ export const adventureIllustrations: Record<string, ImageSourcePropType> = {
   jar,
   jigsawPiece,
   kite,
+  knot,
   label,
-  ladder,
+  ledger,
   lemon,
   lightBulb,
+  lotus,
   loveLetter,
   magnifyingGlass,
   mantelClock,
@@ -294,29 +294,29 @@ export const adventureIllustrations: Record<string, ImageSourcePropType> = {
   milkyWay,
   mirror,
   mirrorBall,
-  musicalNote,
+  musicalScore,
   newspaper,
-  notebook,
   numbers,
   oldKey,
   onion,
   openBook,
   openHand,
   owl,
-  paddleAndBall,
   paintbrush,
   palette,
   pancakes,
+  park,
   parrot,
   pear,
-  penNib,
   pencil,
   penguin,
+  penNib,
   pianoKeys,
   pickaxe,
   pie,
   placeSetting,
   playingCard,
+  popcorn,
   postbox,
   pottedPlant,
   purse,
@@ -347,7 +347,7 @@ export const adventureIllustrations: Record<string, ImageSourcePropType> = {
   spaghetti,
   spanner,
   speechBalloon,
-  spiral,
+  spoon,
   star,
   stew,
   stopwatch,
@@ -364,17 +364,15 @@ export const adventureIllustrations: Record<string, ImageSourcePropType> = {
   tennis,
   tent,
   theatreMasks,
-  thunderstorm,
+  thermometer,
   tin,
   tomato,
-  topHat,
   torch,
   trainer,
   tree,
   trophy,
   tulip,
   turtle,
-  violin,
   wave,
   wavingHand,
   window,
