@@ -23,36 +23,39 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const [isAskingPassword, setIsAskingPassword] = useState(false);
 
   return (
-    <StackScreen
-      title="Delete your account?"
-      introduction="These will be removed for good. To keep a copy, first use “Download my data” in Settings."
-      footer={
+    <>
+      <StackScreen
+        title="Delete your account?"
+        introduction="These will be removed for good. To keep a copy, first use “Download my data” in Settings."
+        footer={
+          <Button
+            label="Delete my account"
+            variant="danger"
+            onPress={() => setIsAskingPassword(true)}
+          />
+        }
+      >
+        <Card>
+          {DELETED_ITEMS.map((item) => (
+            <IconLabel key={item.label} {...item} variant="body" iconColor={colors.danger} />
+          ))}
+        </Card>
+        <Notice message="Deleting your account does not cancel a Daylark Plus subscription.">
+          <Button
+            label="Manage subscription"
+            variant="secondary"
+            isCompact
+            onPress={() => navigation.navigate('Subscription')}
+          />
+        </Notice>
         <Button
-          label="Delete my account"
-          variant="danger"
-          onPress={() => setIsAskingPassword(true)}
+          label="I have forgotten my password"
+          variant="quiet"
+          onPress={() => navigation.navigate('ResetPassword', { email })}
         />
-      }
-    >
-      <Card>
-        {DELETED_ITEMS.map((item) => (
-          <IconLabel key={item.label} {...item} variant="body" iconColor={colors.danger} />
-        ))}
-      </Card>
-      <Notice message="Deleting your account does not cancel a Daylark Plus subscription.">
-        <Button
-          label="Manage subscription"
-          variant="secondary"
-          isCompact
-          onPress={() => navigation.navigate('Subscription')}
-        />
-      </Notice>
-      <Button
-        label="I have forgotten my password"
-        variant="quiet"
-        onPress={() => navigation.navigate('ResetPassword', { email })}
-      />
+      </StackScreen>
+      {/* Outside the screen, whose scroll view cannot measure a field in a modal. */}
       {isAskingPassword && <DeleteAccountDialog onClose={() => setIsAskingPassword(false)} />}
-    </StackScreen>
+    </>
   );
 }

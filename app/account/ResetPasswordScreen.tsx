@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { EmailField } from '@/components/account/CredentialFields';
+import { EmailAddress } from '@/components/account/EmailAddress';
 import { useAccountForm } from '@/components/account/useAccountForm';
 import { PICTURES } from '@/components/illustrations/pictures';
 import { Button } from '@/components/ui/Button';
@@ -37,8 +38,10 @@ export function ResetPasswordScreen({
           picture={PICTURES.mailbox}
           headingLevel={1}
           title={SENT_TITLE}
-          message={`If there is an account for ${recipient}, a link to choose a new password is on its way. Look in your junk folder too.`}
-        />
+          message="If this address has an account, a link to choose a new password is on its way. It may go to your junk folder."
+        >
+          <EmailAddress email={recipient} isCentered />
+        </Spotlight>
       </StackScreen>
     );
   }

@@ -2,33 +2,23 @@ import type { ReactElement } from 'react';
 
 import { EmailField, PasswordField } from '@/components/account/CredentialFields';
 import { useAccountForm } from '@/components/account/useAccountForm';
-import { PICTURES } from '@/components/illustrations/pictures';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { showToast } from '@/components/ui/showToast';
 import { StackScreen } from '@/components/ui/StackScreen';
 import type { ScreenProps } from '@/constants/routes';
 import { signInSchema } from '@/domain/credentials';
-import { useAppContext, useAppStore } from '@/hooks/useAppStore';
-import { selectAccountStatus } from '@/store/sync/accountSelectors';
+import { useAppStore } from '@/hooks/useAppStore';
 
 import { REMINDER_STEP_INDEX } from '../onboarding/OnboardingScreen';
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactElement {
-  const { store } = useAppContext();
+  const signIn = useAppStore((state) => state.signIn);
+  const isOnboarded = useAppStore((state) => state.deviceSettings.disclaimerAccepted);
   const ownerEmail = useAppStore((state) => state.accountLink.email);
 
   function leaveScreen(): void {
-    const state = store.getState();
-    if (selectAccountStatus(state) === 'signedIn') {
-      showToast({
-        title: 'You are signed in',
-        message: 'Your adventures will be up to date in a moment.',
-        picture: PICTURES.cloud,
-      });
-    }
     // The backup brings the settings of Onboarding's earlier steps, but not those of the rest.
-    if (state.deviceSettings.disclaimerAccepted) navigation.goBack();
+    if (isOnboarded) navigation.goBack();
     else navigation.replace('Onboarding', { stepIndex: REMINDER_STEP_INDEX });
   }
 
@@ -36,7 +26,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
     schema: signInSchema,
     email: route.params?.email || ownerEmail || '',
     async onSubmit({ email, password }) {
-      await store.getState().signIn(email, password);
+      await signIn(email, password);
       // The user may have left while the request was in flight.
       if (navigation.isFocused()) leaveScreen();
     },

@@ -8,6 +8,7 @@ import { SuitabilityControls } from '@/components/settings/SuitabilityControls';
 import { TextSizeChooser } from '@/components/settings/TextSizeChooser';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { reportSaveFailure } from '@/components/ui/showToast';
@@ -89,6 +90,9 @@ export function OnboardingScreen({ navigation, route }: ScreenProps<'Onboarding'
   }
   return (
     <StackScreen action={<AppText variant="label">{stepLabel}</AppText>} footer={mainButton}>
+      {isSignedIn && stepIndex === REMINDER_STEP_INDEX && (
+        <Notice icon="cloud-done" message="You are signed in. Just two more steps." isAlert />
+      )}
       {STEPS[stepIndex]}
     </StackScreen>
   );

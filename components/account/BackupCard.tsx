@@ -16,7 +16,7 @@ import type { AppState } from '@/store/AppState';
 import { selectBackedUpCount, selectBackupTitle, selectWaitingText } from './backupText';
 
 function selectSubtitle({ accountLink, syncProgress }: AppState): string | null {
-  if (syncProgress) return 'You can carry on using Daylark';
+  if (syncProgress) return 'No need to wait';
   return accountLink.lastSyncAt && `At ${formatTimestampTime(accountLink.lastSyncAt)}`;
 }
 

@@ -8,16 +8,19 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { selectAccountStatus } from '@/store/sync/accountSelectors';
 
+import { SignedInAs } from './SignedInAs';
+
 function describeReplacement(pendingCount: number): string {
-  if (pendingCount === 0) return 'Replacing removes them from this phone. They are all backed up.';
-  const verb = pendingCount === 1 ? 'is' : 'are';
-  return `${formatCount(pendingCount, 'adventure')} on this phone ${verb} not backed up, and would be lost if you replace them.`;
+  const consequence =
+    pendingCount === 0
+      ? 'The rest stay in the other account’s backup, unless it was deleted.'
+      : `${formatCount(pendingCount, 'adventure')} not yet backed up would be lost.`;
+  return `Replacing leaves only this account’s adventures on this phone. ${consequence}`;
 }
 
 /** Derived from stored state and shown over any screen, so that it returns after a restart. */
 export function OwnerConflictDialog(): ReactElement | null {
   const hasConflict = useAppStore(selectAccountStatus) === 'ownerConflict';
-  const email = useAppStore((state) => state.user?.email);
   const isOwnerUnknown = useAppStore((state) => state.accountLink.isOwnerUnknown);
   const pendingCount = useAppStore((state) => state.pendingCompletionCount);
   const resolveOwnerConflict = useAppStore((state) => state.resolveOwnerConflict);
@@ -29,10 +32,11 @@ export function OwnerConflictDialog(): ReactElement | null {
   return (
     <Dialog
       title="Keep this phone’s adventures?"
-      message={`They ${ownership} to another account. You are now signed in as ${email}.`}
+      message={`They ${ownership} to another account.`}
       cancelLabel="Cancel and sign out"
       onCancel={() => run(signOut)}
     >
+      <SignedInAs />
       <Notice
         tone={pendingCount > 0 ? 'warning' : 'info'}
         message={describeReplacement(pendingCount)}
@@ -49,7 +53,7 @@ export function OwnerConflictDialog(): ReactElement | null {
         onPress={() => run(() => resolveOwnerConflict('merge'))}
       />
       <Button
-        label="Replace them with this account’s"
+        label="Replace them"
         variant="danger"
         isDisabled={isPending}
         onPress={() => run(() => resolveOwnerConflict('replace'))}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { List, ListRow } from '@/components/ui/List';
+import { List, ListBlock, ListRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -9,10 +9,10 @@ import { useAppStore } from '@/hooks/useAppStore';
 
 import { BackupCard } from './BackupCard';
 import { selectBackupProblem } from './backupText';
+import { SignedInAs } from './SignedInAs';
 
 export function SignedInView({ onSignOut }: { onSignOut: () => void }): ReactElement {
   const navigation = useAppNavigation();
-  const email = useAppStore((state) => state.user?.email);
   const problem = useAppStore(selectBackupProblem);
   const isSyncing = useAppStore((state) => state.syncProgress !== null);
   const syncRecords = useAppStore((state) => state.syncRecords);
@@ -20,7 +20,6 @@ export function SignedInView({ onSignOut }: { onSignOut: () => void }): ReactEle
   return (
     <StackScreen
       title="Account"
-      introduction={email}
       footer={
         <Button label="Back up now" icon="cloud-upload" isBusy={isSyncing} onPress={syncRecords} />
       }
@@ -28,6 +27,9 @@ export function SignedInView({ onSignOut }: { onSignOut: () => void }): ReactEle
       <BackupCard />
       {problem && <Notice tone="warning" icon="cloud-offline" message={problem} isAlert />}
       <List>
+        <ListBlock>
+          <SignedInAs />
+        </ListBlock>
         <ListRow
           icon="log-out"
           title="Sign out"

@@ -12,9 +12,9 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useTheme } from '@/hooks/useTheme';
 
 const BENEFITS: { icon: IconName; label: string }[] = [
-  { icon: 'cloud-done', label: 'Every note is backed up' },
-  { icon: 'phone-portrait', label: 'Move easily to a new phone' },
-  { icon: 'lock-closed', label: 'Other users cannot see it' },
+  { icon: 'cloud-done', label: 'Backs up automatically' },
+  { icon: 'phone-portrait', label: 'Moves to a new phone' },
+  { icon: 'lock-closed', label: 'Hidden from other users' },
 ];
 
 export function SignedOutView(): ReactElement {
@@ -36,10 +36,10 @@ export function SignedOutView(): ReactElement {
       <Spotlight
         picture={PICTURES.cloud}
         headingLevel={1}
-        title={hasOwner ? 'You are signed out' : 'Keep your adventures safe'}
+        title={hasOwner ? 'You are signed out' : 'Keep every note safe'}
         message={
           hasOwner
-            ? 'Your adventures are still on this phone. Sign in to carry on backing up.'
+            ? 'Your adventures are still on this phone. Sign in to back them up.'
             : 'An account is free, and Daylark works without one too.'
         }
       />

@@ -22,7 +22,7 @@ import yawningFace from '@lobehub/fluent-emoji-3d/assets/1f971.webp';
 import compass from '@lobehub/fluent-emoji-3d/assets/1f9ed.webp';
 import toolbox from '@lobehub/fluent-emoji-3d/assets/1f9f0.webp';
 import stethoscope from '@lobehub/fluent-emoji-3d/assets/1fa7a.webp';
-import cloud from '@lobehub/fluent-emoji-3d/assets/2601-fe0f.webp';
+import cloud from '@lobehub/fluent-emoji-3d/assets/26c5.webp';
 import type { ImageSourcePropType } from 'react-native';
 
 import type { MilestoneType, Mood } from '@/domain/records';
