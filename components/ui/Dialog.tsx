@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useAnnounceMessage } from '@/hooks/useAnnounce';
+import { ScrollIntoViewContext } from '@/hooks/useScrollIntoView';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -58,7 +59,8 @@ export function Dialog({ title, message, cancelLabel, onCancel, children }: Prop
               <AppText color={colors.textSecondary}>{message}</AppText>
             </Column>
             <Column gap="xs">
-              {children}
+              {/* The screen behind cannot measure a view inside a modal. */}
+              <ScrollIntoViewContext value={null}>{children}</ScrollIntoViewContext>
               <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
             </Column>
           </View>

@@ -35,7 +35,7 @@ export function ScreenScrollView({ bottomInset, scrollKey, children }: Props): R
   );
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    if (viewport.current.offset > 0) scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [scrollKey]);
 
   return (

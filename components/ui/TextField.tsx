@@ -58,13 +58,13 @@ export function TextField({
   useAnnounceMessage(error);
 
   useEffect(() => {
-    if (error) scrollIntoView(containerRef.current);
+    if (error) scrollIntoView?.(containerRef.current);
   }, [error, scrollIntoView]);
 
   useEffect(() => {
     if (!isFocused) return;
     const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollIntoView(containerRef.current),
+      scrollIntoView?.(containerRef.current),
     );
     return () => subscription.remove();
   }, [isFocused, scrollIntoView]);
