@@ -28,8 +28,15 @@ function createPhoneProject(platform) {
     testPathIgnorePatterns: IGNORED_PATHS,
     moduleNameMapper,
     setupFilesAfterEnv: ['<rootDir>/testing/setupPhone.ts'],
-    // The preset transforms no .mjs file, and firebase imports one.
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+      // The preset transforms no .mjs file, and firebase imports one.
+      '\\.mjs$': 'babel-jest',
+      // The preset's own caller, plus the React Compiler that the release is built with.
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     transformIgnorePatterns: [
       expoPattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
       ...otherPatterns,

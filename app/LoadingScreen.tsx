@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { PICTURES } from '@/components/illustrations/pictures';
+import { WelcomeHeader } from '@/components/onboarding/WelcomeHeader';
 import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
 import { LoadingIndicator } from '@/components/ui/LoadingIndicator';
 import { Screen } from '@/components/ui/Screen';
 import { Spotlight } from '@/components/ui/Spotlight';
@@ -31,7 +33,10 @@ export function LoadingScreen(): ReactElement {
           <Button label="Try again" onPress={load} />
         </Spotlight>
       ) : (
-        <LoadingIndicator message="Opening Daylark" />
+        <Column>
+          <WelcomeHeader />
+          <LoadingIndicator message="Opening Daylark" />
+        </Column>
       )}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import type { Effort, Kind } from '@/domain/adventure';
+import { type Effort, EFFORTS, type Kind } from '@/domain/adventure';
 import type { Appearance, MilestoneType, Mood, TextSize } from '@/domain/records';
 
 export const KIND_LABELS: Record<Kind, string> = {
@@ -13,6 +13,8 @@ export const EFFORT_LABELS: Record<Effort, string> = {
   steady: 'Steady',
   challenge: 'Challenge',
 };
+
+export const EFFORT_CHOICES = EFFORTS.map((value) => ({ value, label: EFFORT_LABELS[value] }));
 
 export const MOOD_LABELS: Record<Mood, string> = {
   great: 'Great',

@@ -2,12 +2,12 @@ import type { ViewStyle } from 'react-native';
 
 import { type Palette, PALETTES } from './palettes';
 
-export const SPACE = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 24, xl: 32 } as const;
+export const SPACE = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 24 } as const;
 export type Space = keyof typeof SPACE;
 
 export const RADIUS = { card: 28, row: 24, button: 20, chip: 18, tile: 14, pill: 999 } as const;
 export const TARGET_SIZE = { button: 60, chip: 56, minimum: 48 } as const;
-export const GUTTER = SPACE.md;
+const GUTTER = SPACE.md;
 
 const MAX_COLUMN_WIDTH = 640;
 /** Below this content width, in units of the text scale, a picture cannot sit beside its text. */
@@ -17,6 +17,8 @@ export interface ThemeOptions {
   isDark: boolean;
   isHighContrast: boolean;
   reduceMotion: boolean;
+  /** The phone's own font scale. */
+  fontScale: number;
   textScale: number;
   /** The window's width without its safe-area insets. */
   safeWidth: number;

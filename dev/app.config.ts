@@ -10,6 +10,7 @@ const config: ExpoConfig = {
   version: releaseConfig.version,
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
+  experiments: releaseConfig.experiments,
   ios: { supportsTablet: releaseConfig.ios.supportsTablet },
   web: { lang: 'en', favicon: '../assets/favicon.png', output: 'single' },
 };

@@ -41,6 +41,14 @@ export function toReflection({ minutesText, note, ...choices }: ReflectionFormVa
   return { ...choices, minutes, note: note.trim() };
 }
 
+export function pickChangedFields(original: Reflection, edited: Reflection): Partial<Reflection> {
+  return Object.fromEntries(
+    Object.entries(edited).filter(
+      ([field, value]) => value !== original[field as keyof Reflection],
+    ),
+  );
+}
+
 /** Returns today, or `startedOn` if that was yesterday and `now` is before 03:00. */
 export function resolveCompletionDate(startedOn: DateKey, now: Date): DateKey {
   const today = toDateKey(now);

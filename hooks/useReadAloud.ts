@@ -3,6 +3,7 @@ import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useAppContext } from './useAppStore';
+import { useKeepAwakeWhileFocused } from './useKeepAwakeWhileFocused';
 
 export interface ReadAloud {
   /** The index of the utterance being spoken, or `null` when silent. */
@@ -21,6 +22,9 @@ export function useReadAloud(): ReadAloud {
   const [hasFailed, setHasFailed] = useState(false);
   const activePlayback = useRef<symbol | null>(null);
 
+  // Auto-lock would send the app to the background in the middle of a reading.
+  useKeepAwakeWhileFocused(utteranceIndex !== null);
+
   const stop = useCallback(() => {
     if (!activePlayback.current) return;
     activePlayback.current = null;
@@ -30,12 +34,13 @@ export function useReadAloud(): ReadAloud {
 
   async function speak(utterances: readonly string[], rate?: number): Promise<void> {
     const playback = Symbol('playback');
+    const playbackRate = rate ?? store.getState().settings.speechRate;
     activePlayback.current = playback;
     setHasFailed(false);
     setUtteranceIndex(0);
     try {
       await speech.speak(utterances, {
-        rate: rate ?? store.getState().settings.speechRate,
+        rate: playbackRate,
         onUtteranceStart: (index) => {
           if (activePlayback.current === playback) setUtteranceIndex(index);
         },

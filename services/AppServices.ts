@@ -1,3 +1,4 @@
+import type { Appearance } from '@/domain/records';
 import type { RandomSource } from '@/domain/selectAdventure';
 
 import type { AuthService } from './auth/AuthService';
@@ -17,6 +18,8 @@ export interface AppServices {
   random: RandomSource;
   /** Returns a lower-case UUID. */
   generateId: () => string;
+  /** Makes the system's own sheets, dialogs and bars light or dark for this app. */
+  setNativeAppearance: (appearance: Appearance) => void;
   connectivity: ConnectivityService;
   auth: AuthService;
   syncApi: SyncApi;

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { Appearance } from 'react-native';
 
 import type { AppServices } from './AppServices';
 import { createBrowserService } from './browser/createBrowserService';
@@ -19,6 +20,8 @@ export function createPhoneServices(): DeviceServices {
     getNow,
     random: Math.random,
     generateId: randomUUID,
+    setNativeAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     connectivity: createConnectivityService(),
     reminders: createReminderService(getNow),
     speech: createSpeechService(),

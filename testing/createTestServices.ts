@@ -65,6 +65,7 @@ export function createTestServices({ now = DEFAULT_TEST_TIME, seed = 1 } = {}) {
     getNow,
     random: createSeededRandom(seed),
     generateId: (): string => randomUUID(),
+    setNativeAppearance: jest.fn(),
     connectivity: createTestConnectivity(),
     auth: createGuestAuth(),
     syncApi,

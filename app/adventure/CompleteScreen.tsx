@@ -12,14 +12,23 @@ import { type Reflection, resolveCompletionDate } from '@/domain/reflection';
 import { useAnnounce } from '@/hooks/useAnnounce';
 import { useAppStore, useServices } from '@/hooks/useAppStore';
 
-function showMilestoneToast(types: readonly MilestoneType[]): void {
-  const lastType = types.at(-1);
-  if (!lastType) return;
-  showToast({
-    title: 'Milestone reached',
-    message: `${types.map((type) => MILESTONE_LABELS[type]).join(' and ')}. Well done!`,
-    picture: MILESTONE_PICTURES[lastType],
-  });
+const MIDNIGHT_MESSAGE = 'You began before midnight, so yesterday has the tick.';
+
+function showSaveToast(
+  milestoneTypes: readonly MilestoneType[],
+  hasCrossedMidnight: boolean,
+): void {
+  const lastType = milestoneTypes.at(-1);
+  if (lastType) {
+    const labels = milestoneTypes.map((type) => MILESTONE_LABELS[type]).join(' and ');
+    showToast({
+      title: 'Milestone reached',
+      message: `${labels}. ${hasCrossedMidnight ? MIDNIGHT_MESSAGE : 'Well done!'}`,
+      picture: MILESTONE_PICTURES[lastType],
+    });
+  } else if (hasCrossedMidnight) {
+    showToast({ title: 'Saved for yesterday', message: MIDNIGHT_MESSAGE });
+  }
 }
 
 export function CompleteScreen({ navigation, route }: ScreenProps<'Complete'>): ReactElement {
@@ -42,13 +51,7 @@ export function CompleteScreen({ navigation, route }: ScreenProps<'Complete'>): 
     const date = getCompletionDate();
     const milestoneTypes = await completeAdventure({ id, date, adventure, reflection });
     announce('Saved');
-    if (!isBackdated && date !== toDateKey(getNow())) {
-      showToast({
-        title: 'Saved for yesterday',
-        message: 'You began before midnight, so yesterday has the tick.',
-      });
-    }
-    showMilestoneToast(milestoneTypes);
+    showSaveToast(milestoneTypes, !isBackdated && date !== toDateKey(getNow()));
   }
 
   return (

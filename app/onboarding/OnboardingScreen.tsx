@@ -91,7 +91,7 @@ export function OnboardingScreen({ navigation, route }: ScreenProps<'Onboarding'
   return (
     <StackScreen action={<AppText variant="label">{stepLabel}</AppText>} footer={mainButton}>
       {isSignedIn && stepIndex === REMINDER_STEP_INDEX && (
-        <Notice icon="cloud-done" message="You are signed in. Just two more steps." isAlert />
+        <Notice icon="cloud-done" message="You are signed in. Nearly there." isAlert />
       )}
       {STEPS[stepIndex]}
     </StackScreen>

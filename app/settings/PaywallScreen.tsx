@@ -80,7 +80,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
         />
       )}
       <PaywallLinks
-        isRestoreDisabled={status === lastRequest}
+        isRestoreDisabled={status === 'purchasing' || status === 'restoring'}
         onRestore={() => sendRequest('restoring')}
       />
     </>

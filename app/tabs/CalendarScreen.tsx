@@ -12,6 +12,7 @@ import { isDateLocked } from '@/domain/entitlement';
 import { formatCount } from '@/domain/formatting';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useDeferredHistory } from '@/hooks/useDeferredHistory';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
 
 export function CalendarScreen(): ReactElement {
@@ -24,7 +25,7 @@ function CalendarContent({ today }: { today: DateKey }): ReactElement {
   const navigation = useAppNavigation();
   const requirePremium = usePremiumGate();
   const isPremium = useAppStore((state) => state.isPremium);
-  const totalCount = useAppStore((state) => state.history.completions.length);
+  const totalCount = useDeferredHistory().completions.length;
   const [month, setMonth] = useState<MonthKey>(toMonthKey(today));
   const [tappedDate, setTappedDate] = useState<DateKey | null>(null);
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 
 import { AdventureSearch } from '@/components/library/AdventureSearch';
 import { LibraryIdeas } from '@/components/library/LibraryIdeas';
@@ -10,10 +10,10 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 export function LibraryScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const openAdventure = useCallback(
-    ({ id }: Adventure) => navigation.navigate('Adventure', { adventureId: id }),
-    [navigation],
-  );
+
+  function openAdventure({ id }: Adventure): void {
+    navigation.navigate('Adventure', { adventureId: id });
+  }
 
   return (
     <TabScreen overline="Find something to do" title="Library">

@@ -24,7 +24,9 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }): React
       message="This shows that it is you. Deleting cannot be undone."
       cancelLabel="Cancel"
       // A deletion that has started cannot be stopped, so closing would only hide its result.
-      onCancel={() => form.isSubmitting || onClose()}
+      onCancel={() => {
+        if (!form.isSubmitting) onClose();
+      }}
     >
       <Column gap="md">
         <PasswordField form={form} submitsOnEnter={false} />

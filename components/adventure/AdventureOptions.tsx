@@ -8,7 +8,7 @@ import { reportSaveFailure } from '@/components/ui/showToast';
 import type { Adventure } from '@/domain/adventure';
 import { useAppContext, useAppStore } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { selectTodayAdventure } from '@/store/selectors';
+import { selectIsTodayDone, selectTodayAdventure } from '@/store/selectors';
 
 function buildInvitation({ title, why, minutes }: Adventure): string {
   return `Would you like to try this with me? “${title}”. ${why} It takes about ${minutes} minutes.`;
@@ -22,8 +22,11 @@ export function AdventureOptions({ adventure }: { adventure: Adventure }): React
   const [undoState, setUndoState] = useState<{ wasTodayPick: boolean } | null>(null);
 
   async function hideAdventure(): Promise<void> {
-    setUndoState({ wasTodayPick: selectTodayAdventure(store.getState())?.id === adventure.id });
-    await store.getState().setAdventureHidden(adventure.id, true);
+    const state = store.getState();
+    setUndoState({
+      wasTodayPick: !selectIsTodayDone(state) && selectTodayAdventure(state)?.id === adventure.id,
+    });
+    await state.setAdventureHidden(adventure.id, true);
   }
 
   async function unhideAdventure(): Promise<void> {

@@ -56,7 +56,7 @@ interface Props {
 export function StepList({ adventure, spokenStepIndex }: Props): ReactElement {
   const { colors } = useTheme();
   return (
-    <View role="list" style={styles.list}>
+    <View collapsable={false} role="list" style={styles.list}>
       {adventure.steps.map((text, index) => (
         <Step
           key={text}

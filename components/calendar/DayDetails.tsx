@@ -12,6 +12,7 @@ import { type DateKey, shiftDate } from '@/domain/dates';
 import { formatWeekdayDate } from '@/domain/formatting';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useDeferredHistory } from '@/hooks/useDeferredHistory';
 import { useScrollIntoView } from '@/hooks/useScrollIntoView';
 
 import { CompletionCard } from './CompletionCard';
@@ -56,7 +57,7 @@ interface Props {
 }
 
 export function DayDetails({ date, isUserSelected }: Props): ReactElement {
-  const completions = useAppStore((state) => state.history.completionsByDate.get(date));
+  const completions = useDeferredHistory().completionsByDate.get(date);
   const ref = useScrollIntoView(isUserSelected && date);
 
   return (

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MILESTONE_PICTURES } from '@/components/illustrations/pictures';
@@ -14,8 +14,9 @@ import { RADIUS } from '@/constants/theme';
 import { formatTimestampDate } from '@/domain/formatting';
 import { measureMilestoneProgress, MILESTONE_TARGETS } from '@/domain/milestones';
 import { MILESTONE_TYPES, type MilestoneType } from '@/domain/records';
+import { calculateStreak } from '@/domain/streak';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useStreak } from '@/hooks/useStreak';
+import { useDeferredHistory } from '@/hooks/useDeferredHistory';
 import { useTheme } from '@/hooks/useTheme';
 
 interface MedalRowProps {
@@ -60,10 +61,11 @@ function MedalRow({ type, reachedAt, progress }: MedalRowProps): ReactElement {
   );
 }
 
-export const MilestoneList = memo(function MilestoneList(): ReactElement {
-  const history = useAppStore((state) => state.history);
+export function MilestoneList(): ReactElement {
+  const history = useDeferredHistory();
+  const today = useAppStore((state) => state.today);
   const milestones = useAppStore((state) => state.milestones);
-  const progress = measureMilestoneProgress(history, useStreak().current);
+  const progress = measureMilestoneProgress(history, calculateStreak(history.dates, today).current);
 
   return (
     <Section title="Milestones">
@@ -80,7 +82,7 @@ export const MilestoneList = memo(function MilestoneList(): ReactElement {
       </List>
     </Section>
   );
-});
+}
 
 const styles = StyleSheet.create({
   medal: {

@@ -16,6 +16,7 @@ import {
 import { isDateLocked } from '@/domain/entitlement';
 import { formatMonth } from '@/domain/formatting';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useDeferredHistory } from '@/hooks/useDeferredHistory';
 import { useTheme } from '@/hooks/useTheme';
 
 import { DayCell } from './DayCell';
@@ -36,7 +37,7 @@ export function MonthGrid({
   onPressDate,
 }: Props): ReactElement {
   const { borderWidth, cardStyle, colors, contentWidth } = useTheme();
-  const { completionsByDate, dates } = useAppStore((state) => state.history);
+  const { completionsByDate, dates } = useDeferredHistory();
   const today = useAppStore((state) => state.today);
   const isPremium = useAppStore((state) => state.isPremium);
 

@@ -12,6 +12,7 @@ interface Props {
   onChange: (text: string) => void;
   onBlur: () => void;
   isInvalid: boolean;
+  submitCount: number;
   /** The value that the buttons start from while `text` is invalid. */
   initialMinutes: number;
 }
@@ -23,6 +24,7 @@ export function MinutesField({
   onChange,
   onBlur,
   isInvalid,
+  submitCount,
   initialMinutes,
 }: Props): ReactElement {
   const announce = useAnnounce();
@@ -41,6 +43,7 @@ export function MinutesField({
       onChangeText={onChange}
       onBlur={onBlur}
       error={isInvalid ? `Enter a whole number from ${MIN_MINUTES} to ${MAX_MINUTES}.` : undefined}
+      submitCount={submitCount}
       variant="button"
       inputMode="numeric"
       returnKeyType="done"

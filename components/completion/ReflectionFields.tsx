@@ -28,7 +28,7 @@ const ENJOYMENT_CHOICES: Choice<boolean>[] = [
 ];
 
 function NoteField({ control }: Pick<Props, 'control'>): ReactElement {
-  const { field } = useController({ control, name: 'note' });
+  const { field, formState } = useController({ control, name: 'note' });
   const characterCount = countCharacters(field.value);
   return (
     <TextField
@@ -39,6 +39,7 @@ function NoteField({ control }: Pick<Props, 'control'>): ReactElement {
           ? `Please shorten your note to ${MAX_NOTE_LENGTH} characters to save it.`
           : undefined
       }
+      submitCount={formState.submitCount}
       multiline
       value={field.value}
       onChangeText={field.onChange}
@@ -75,6 +76,7 @@ export function ReflectionFields({ control, initialMinutes }: Props): ReactEleme
         onChange={minutes.field.onChange}
         onBlur={minutes.field.onBlur}
         isInvalid={minutes.fieldState.invalid}
+        submitCount={minutes.formState.submitCount}
         initialMinutes={initialMinutes}
       />
       <NoteField control={control} />

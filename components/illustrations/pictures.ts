@@ -1,5 +1,5 @@
 import seedling from '@lobehub/fluent-emoji-3d/assets/1f331.webp';
-import sunrise from '@lobehub/fluent-emoji-3d/assets/1f305.webp';
+
 import rainbow from '@lobehub/fluent-emoji-3d/assets/1f308.webp';
 import glowingStar from '@lobehub/fluent-emoji-3d/assets/1f31f.webp';
 import tree from '@lobehub/fluent-emoji-3d/assets/1f333.webp';
@@ -44,10 +44,9 @@ export const PICTURES = {
   seedling,
   stethoscope,
   sunflower,
-  sunrise,
+
   telescope,
   toolbox,
-  tree,
 };
 
 export const MOOD_PICTURES: Record<Mood, ImageSourcePropType> = {

@@ -1,12 +1,13 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Pager } from '@/components/ui/Pager';
 import { DAYS_IN_WEEK, getWeekStart, shiftDate } from '@/domain/dates';
 import { formatDateRange } from '@/domain/formatting';
 import { countByKind, listWeekCompletions } from '@/domain/history';
 import { calculateMovement, calculateRunway, rankKindsByMood } from '@/domain/insights';
+import { calculateStreak } from '@/domain/streak';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useStreak } from '@/hooks/useStreak';
+import { useDeferredHistory } from '@/hooks/useDeferredHistory';
 
 import { KindMixCard } from './KindMixCard';
 import { KindMoodCard } from './KindMoodCard';
@@ -14,11 +15,10 @@ import { MovementCard } from './MovementCard';
 import { RunwaySection } from './RunwaySection';
 
 export function WeeklyInsights(): ReactElement {
-  const history = useAppStore((state) => state.history);
+  const history = useDeferredHistory();
   const today = useAppStore((state) => state.today);
-  const streak = useStreak();
+  const streak = calculateStreak(history.dates, today);
   const [weeksAgo, setWeeksAgo] = useState(0);
-  const kindMoods = useMemo(() => rankKindsByMood(history.completions), [history]);
 
   const weekStart = shiftDate(getWeekStart(today), -weeksAgo * DAYS_IN_WEEK);
   const weekCompletions = listWeekCompletions(history, weekStart);
@@ -42,7 +42,7 @@ export function WeeklyInsights(): ReactElement {
         title="Your habit runway"
         runway={calculateRunway(history, streak.current, today)}
       />
-      <KindMoodCard kindMoods={kindMoods} />
+      <KindMoodCard kindMoods={rankKindsByMood(history.completions)} />
     </>
   );
 }

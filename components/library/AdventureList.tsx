@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { AdventureRow } from '@/components/adventure/AdventureRow';
 import { AppText } from '@/components/ui/AppText';
@@ -14,10 +14,7 @@ interface Props {
 const PAGE_SIZE = 8;
 
 /** Shows a page of `adventures` at a time, and returns to the first page when they change. */
-export const AdventureList = memo(function AdventureList({
-  adventures,
-  onSelect,
-}: Props): ReactElement {
+export function AdventureList({ adventures, onSelect }: Props): ReactElement {
   const [paging, setPaging] = useState({ adventures, visibleCount: PAGE_SIZE });
   const visibleCount = paging.adventures === adventures ? paging.visibleCount : PAGE_SIZE;
 
@@ -41,4 +38,4 @@ export const AdventureList = memo(function AdventureList({
       )}
     </Column>
   );
-});
+}

@@ -1,12 +1,12 @@
-import { memo, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { KIND_ICONS } from '@/components/illustrations/kindIcons';
 import { Chip } from '@/components/ui/Chip';
 import { type Choice, ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Column, Grid } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
-import { EFFORT_LABELS, KIND_LABELS } from '@/constants/labels';
-import { type Effort, EFFORTS, type Kind, KINDS } from '@/domain/adventure';
+import { EFFORT_CHOICES, EFFORT_LABELS, KIND_LABELS } from '@/constants/labels';
+import { type Effort, type Kind, KINDS } from '@/domain/adventure';
 import { type Duration, DURATIONS, type SearchCriteria } from '@/domain/searchAdventures';
 import { useAppStore } from '@/hooks/useAppStore';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
@@ -25,9 +25,9 @@ const DURATION_LABELS: Record<Duration, string> = {
   long: 'Over 30 min',
 };
 
-const EFFORT_CHOICES: Choice<Effort | null>[] = [
+const EFFORT_FILTER_CHOICES: Choice<Effort | null>[] = [
   { value: null, label: 'Any effort' },
-  ...EFFORTS.map((value) => ({ value, label: EFFORT_LABELS[value] })),
+  ...EFFORT_CHOICES,
 ];
 
 const DURATION_CHOICES: Choice<Duration | null>[] = [
@@ -37,10 +37,7 @@ const DURATION_CHOICES: Choice<Duration | null>[] = [
 
 const GRID = { minColumnWidth: 126, columnCounts: [2] };
 
-export const LibraryFilters = memo(function LibraryFilters({
-  filters,
-  onChange,
-}: Props): ReactElement {
+export function LibraryFilters({ filters, onChange }: Props): ReactElement {
   const { colors } = useTheme();
   const isPremium = useAppStore((state) => state.isPremium);
   const requirePremium = usePremiumGate();
@@ -97,7 +94,7 @@ export const LibraryFilters = memo(function LibraryFilters({
           <ChoiceGroup
             {...GRID}
             label="Effort"
-            choices={EFFORT_CHOICES}
+            choices={EFFORT_FILTER_CHOICES}
             value={filters.effort}
             onChange={(effort) => applyPaidFilter({ effort })}
           />
@@ -116,4 +113,4 @@ export const LibraryFilters = memo(function LibraryFilters({
       )}
     </Column>
   );
-});
+}

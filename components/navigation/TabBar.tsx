@@ -22,6 +22,8 @@ const TAB_ICONS: Record<keyof TabParams, { active: IconName; inactive: IconName 
 
 /** The width that the longest label, "Calendar", needs at Standard text size. */
 const LABEL_WIDTH = 78;
+/** The iOS inset has room to spare above the home indicator; Android's may be full of buttons. */
+const BOTTOM_OFFSET = Platform.OS === 'android' ? SPACE.xxs : -SPACE.sm;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { cardStyle, colors, contentWidth, isHighContrast } = useTheme();
@@ -38,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         {
           left: insets.left,
           right: insets.right,
-          paddingBottom: Math.max(SPACE.xs, insets.bottom - SPACE.sm),
+          paddingBottom: Math.max(SPACE.xs, insets.bottom + BOTTOM_OFFSET),
         },
       ]}
     >
@@ -48,6 +50,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         style={[StyleSheet.absoluteFill, styles.fade]}
       />
       <View
+        collapsable={false}
         accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
         style={[styles.bar, cardStyle, { width: barWidth }]}
       >

@@ -4,12 +4,10 @@ import { AppText } from '@/components/ui/AppText';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { List, SwitchRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
-import { EFFORT_LABELS } from '@/constants/labels';
-import { type Effort, EFFORTS } from '@/domain/adventure';
+import { EFFORT_CHOICES } from '@/constants/labels';
+import type { Effort } from '@/domain/adventure';
 
 import { useSetting } from './useSetting';
-
-const EFFORT_CHOICES = EFFORTS.map((value) => ({ value, label: EFFORT_LABELS[value] }));
 
 const EFFORT_DESCRIPTIONS: Record<Effort, string> = {
   gentle: 'Easy does it: 5 to 15 minutes.',

@@ -7,9 +7,9 @@ import { MediaRow } from '@/components/ui/Layout';
 import { Picture } from '@/components/ui/Picture';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { formatCount } from '@/domain/formatting';
-import type { Streak } from '@/domain/streak';
+import { calculateStreak, type Streak } from '@/domain/streak';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useStreak } from '@/hooks/useStreak';
+
 import { useTheme } from '@/hooks/useTheme';
 
 interface StreakDescription {
@@ -37,8 +37,12 @@ function describeStreak({ current, longest }: Streak, totalCount: number): Strea
 
 export function StreakSummary(): ReactElement {
   const { colors } = useTheme();
-  const totalCount = useAppStore((state) => state.history.completions.length);
-  const { picture, title, message } = describeStreak(useStreak(), totalCount);
+  const { completions, dates } = useAppStore((state) => state.history);
+  const today = useAppStore((state) => state.today);
+  const { picture, title, message } = describeStreak(
+    calculateStreak(dates, today),
+    completions.length,
+  );
 
   return (
     <MediaRow

@@ -9,8 +9,8 @@ import { Column } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { reportSaveFailure } from '@/components/ui/showToast';
 import { Spotlight } from '@/components/ui/Spotlight';
-import { EFFORT_LABELS } from '@/constants/labels';
-import { type Effort, EFFORTS } from '@/domain/adventure';
+import { EFFORT_CHOICES } from '@/constants/labels';
+import type { Effort } from '@/domain/adventure';
 import { useAnnounce } from '@/hooks/useAnnounce';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppContext, useAppStore } from '@/hooks/useAppStore';
@@ -19,7 +19,6 @@ import type { PickResult } from '@/store/slices/pickSlice';
 
 import { AdventureCard } from './AdventureCard';
 
-const EFFORT_CHOICES = EFFORTS.map((value) => ({ value, label: EFFORT_LABELS[value] }));
 const NONE_LEFT_TITLE = 'Nothing else fits';
 const NONE_LEFT_MESSAGE =
   'The rest at this effort are hidden, or do not match what suits you. Try another effort, or change those choices.';
@@ -35,7 +34,7 @@ export function TodayOffer(): ReactElement {
   const [isNoneLeftShown, setIsNoneLeftShown] = useState(false);
   const { changeEffort, ensureTodayPick, swapAdventure, undoSwap } = store.getState();
 
-  async function reportPickChange(change: Promise<PickResult>): Promise<void> {
+  async function announcePickResult(change: Promise<PickResult>): Promise<void> {
     const result = await change;
     if (result === 'noneEligible') setIsNoneLeftShown(true);
     const title = selectTodayAdventure(store.getState())?.title;
@@ -43,7 +42,7 @@ export function TodayOffer(): ReactElement {
   }
 
   function changePick(change: Promise<PickResult>): void {
-    void reportSaveFailure(reportPickChange(change));
+    void reportSaveFailure(announcePickResult(change));
   }
 
   function openSuitability(): void {

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
@@ -9,7 +9,7 @@ import { BalanceDial } from './BalanceDial';
 import { StreakSummary } from './StreakSummary';
 import { WeekStrip } from './WeekStrip';
 
-export const WeekCard = memo(function WeekCard(): ReactElement {
+export function WeekCard(): ReactElement {
   const history = useAppStore((state) => state.history);
   const today = useAppStore((state) => state.today);
   return (
@@ -21,4 +21,4 @@ export const WeekCard = memo(function WeekCard(): ReactElement {
       <StreakSummary />
     </Card>
   );
-});
+}

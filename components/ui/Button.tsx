@@ -44,28 +44,29 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
-  accessibilityLabel = label,
-  isCompact = variant === 'quiet',
+  accessibilityLabel,
+  isCompact,
   isDisabled,
   isBusy,
   isRepeatable,
   style,
 }: ButtonProps): ReactElement {
   const { colors, contentWidth, isStacked } = useTheme();
+  const isFullSize = !isCompact && variant !== 'quiet';
   const { color, container } = getVariantColors(variant, colors);
   // At the largest text sizes a long label needs the icon's space.
   const visibleIcon = isStacked && label.length > 6 ? undefined : icon;
 
   return (
     <Touchable
-      label={accessibilityLabel}
+      label={accessibilityLabel ?? label}
       onPress={onPress}
       aria-busy={isBusy}
       isDisabled={isDisabled || isBusy}
       isRepeatable={isRepeatable}
       style={[
         styles.button,
-        !isCompact && styles.fullSize,
+        isFullSize && styles.fullSize,
         container,
         isDisabled && styles.disabled,
         style,
@@ -75,7 +76,7 @@ export function Button({
       {isBusy && !isStacked && <ActivityIndicator aria-hidden color={color} />}
       {visibleIcon && !isBusy && <Icon name={visibleIcon} color={color} />}
       <AppText
-        variant={isCompact ? 'chip' : 'button'}
+        variant={isFullSize ? 'button' : 'chip'}
         color={color}
         isCentered
         availableWidth={contentWidth - 72}

@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
   labelRow: { maxWidth: '100%' },
   badge: {
     position: 'absolute',
-    top: -10,
+    top: -12,
     right: -8,
     width: 26,
     height: 26,

@@ -28,6 +28,7 @@ export function ChoiceGroup<Value>({
 }: Props<Value>): ReactElement {
   return (
     <Grid
+      collapsable={false}
       role="radiogroup"
       aria-label={label}
       minColumnWidth={minColumnWidth}

@@ -95,7 +95,6 @@ const gapStyles = StyleSheet.create({
   sm: { gap: SPACE.sm },
   md: { gap: SPACE.md },
   lg: { gap: SPACE.lg },
-  xl: { gap: SPACE.xl },
 });
 
 const styles = StyleSheet.create({

@@ -17,7 +17,7 @@ interface Props {
   title?: string;
   tone?: NoticeTone;
   icon?: IconName;
-  /** Announces the notice and scrolls to it. It is the default for an error. */
+  /** Announces the notice and scrolls to it. An error always does. */
   isAlert?: boolean;
   /** Buttons, below the message. */
   children?: ReactNode;
@@ -33,8 +33,8 @@ export function Notice({
   message,
   title,
   tone = 'info',
-  icon = TONE_ICONS[tone],
-  isAlert = tone === 'error',
+  icon,
+  isAlert,
   children,
 }: Props): ReactElement {
   const { colors, isHighContrast } = useTheme();
@@ -48,7 +48,8 @@ export function Notice({
     error: { accent: colors.danger, text: colors.danger, backgroundColor: colors.surface },
   }[tone];
   const hasStrongBorder = isHighContrast || tone === 'error';
-  const alertText = isAlert ? [title, message].filter(Boolean).join('. ') : null;
+  const alertText =
+    isAlert || tone === 'error' ? [title, message].filter(Boolean).join('. ') : null;
   const ref = useScrollIntoView(alertText);
   useAnnounceMessage(alertText);
 
@@ -61,7 +62,10 @@ export function Notice({
         hasStrongBorder && { borderWidth: 2, borderColor: accent },
       ]}
     >
-      <MediaRow isTopAligned leading={<Icon name={icon} color={accent} size={26} />}>
+      <MediaRow
+        isTopAligned
+        leading={<Icon name={icon ?? TONE_ICONS[tone]} color={accent} size={26} />}
+      >
         {title && (
           <AppText variant="chip" color={text}>
             {title}

@@ -9,7 +9,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { ScreenGlow } from './ScreenGlow';
 import { ScreenScrollView } from './ScreenScrollView';
 
-export interface ScreenProps {
+export interface ScreenLayoutProps {
   /** Stays at the top, except at the largest text sizes. */
   topBar?: ReactNode;
   /** The main action. It stays at the bottom unless it would take over a third of the height. */
@@ -28,7 +28,7 @@ export function Screen({
   scrollKey,
   isCentered,
   children,
-}: ScreenProps): ReactElement {
+}: ScreenLayoutProps): ReactElement {
   const { borderWidth, colors, contentWidth, isStacked } = useTheme();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
@@ -75,7 +75,7 @@ export function Screen({
             style={[
               sideInsets,
               {
-                paddingBottom: Math.max(0, insets.bottom - SPACE.sm),
+                paddingBottom: insets.bottom,
                 backgroundColor: colors.surface,
                 borderTopColor: colors.divider,
                 borderTopWidth: borderWidth,

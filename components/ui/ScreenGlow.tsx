@@ -1,9 +1,9 @@
-import { memo, type ReactElement, useId } from 'react';
+import { type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 /** The soft light in a screen's top right corner. */
-export const ScreenGlow = memo(function ScreenGlow({ color }: { color: string }): ReactElement {
+export function ScreenGlow({ color }: { color: string }): ReactElement {
   const gradientId = useId();
   return (
     <View aria-hidden style={styles.glow}>
@@ -18,7 +18,7 @@ export const ScreenGlow = memo(function ScreenGlow({ color }: { color: string })
       </Svg>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   glow: { position: 'absolute', top: 0, left: 0, right: 0, height: 380, pointerEvents: 'none' },

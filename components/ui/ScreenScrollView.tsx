@@ -41,6 +41,8 @@ export function ScreenScrollView({ bottomInset, scrollKey, children }: Props): R
   return (
     <ScrollView
       ref={scrollRef}
+      // A keyboard can scroll only what it can focus, and some screens hold nothing but text.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => {

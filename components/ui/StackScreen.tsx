@@ -8,9 +8,9 @@ import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Column, Row } from './Layout';
-import { Screen, type ScreenProps } from './Screen';
+import { Screen, type ScreenLayoutProps } from './Screen';
 
-interface Props extends Omit<ScreenProps, 'topBar'> {
+interface Props extends Omit<ScreenLayoutProps, 'topBar'> {
   /** Omit it when the content has its own level 1 heading. */
   title?: string;
   introduction?: string;

@@ -7,10 +7,10 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Screen, type ScreenProps } from './Screen';
+import { Screen, type ScreenLayoutProps } from './Screen';
 import { Touchable } from './Touchable';
 
-interface Props extends Pick<ScreenProps, 'children' | 'scrollKey'> {
+interface Props extends Pick<ScreenLayoutProps, 'children' | 'scrollKey'> {
   title: string;
   /** A line above the title. */
   overline: string;

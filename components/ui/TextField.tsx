@@ -11,7 +11,7 @@ import { Keyboard, StyleSheet, TextInput, type TextInputProps, View } from 'reac
 
 import { RADIUS, SPACE, TARGET_SIZE } from '@/constants/theme';
 import { calculateTextMetrics, type TextVariant } from '@/constants/typography';
-import { useAnnounceMessage } from '@/hooks/useAnnounce';
+import { useAnnounce } from '@/hooks/useAnnounce';
 import { ScrollIntoViewContext } from '@/hooks/useScrollIntoView';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -26,6 +26,8 @@ export interface TextFieldProps extends TextInputProps {
   /** Short text opposite the label. */
   hint?: string;
   error?: string;
+  /** `error` is announced and scrolled to again whenever this changes. */
+  submitCount?: number;
   icon?: IconName;
   variant?: TextVariant;
   /** A control inside the frame, after the text. */
@@ -41,6 +43,7 @@ export function TextField({
   isLabelHidden,
   hint,
   error,
+  submitCount,
   icon,
   variant = 'body',
   accessory,
@@ -55,11 +58,13 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const scrollIntoView = useContext(ScrollIntoViewContext);
   const containerRef = useRef<View>(null);
-  useAnnounceMessage(error);
+  const announce = useAnnounce();
 
   useEffect(() => {
-    if (error) scrollIntoView?.(containerRef.current);
-  }, [error, scrollIntoView]);
+    if (!error) return;
+    announce(error);
+    scrollIntoView?.(containerRef.current);
+  }, [announce, error, scrollIntoView, submitCount]);
 
   useEffect(() => {
     if (!isFocused) return;
@@ -105,6 +110,8 @@ export function TextField({
             {...inputProps}
             aria-label={label}
             aria-invalid={Boolean(error)}
+            // iOS and Android ignore `aria-invalid`.
+            accessibilityHint={error}
             allowFontScaling={false}
             keyboardAppearance={isDark ? 'dark' : 'light'}
             placeholderTextColor={colors.textSecondary}

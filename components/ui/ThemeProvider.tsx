@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createTheme } from '@/constants/theme';
 import { calculateTextScale } from '@/constants/typography';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useAppStore, useServices } from '@/hooks/useAppStore';
 import { useReduceMotion } from '@/hooks/useReduceMotion';
 import { ThemeContext } from '@/hooks/useTheme';
 
@@ -16,22 +16,26 @@ interface Props {
   children: ReactNode;
 }
 
-export function ThemeProvider({ fontScale, children }: Props): ReactElement {
+export function ThemeProvider({ fontScale: fontScaleOverride, children }: Props): ReactElement {
   const appearance = useAppStore((state) => state.settings.appearance);
   const isHighContrast = useAppStore((state) => state.settings.highContrast);
   const textSize = useAppStore((state) => state.settings.textSize);
+  const { setNativeAppearance } = useServices();
   const systemScheme = useColorScheme();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const reduceMotion = useReduceMotion();
 
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
-  const textScale = calculateTextScale(textSize, fontScale ?? window.fontScale);
+  const fontScale = fontScaleOverride ?? window.fontScale;
+  const textScale = calculateTextScale(textSize, fontScale);
   const safeWidth = window.width - insets.left - insets.right;
   const theme = useMemo(
-    () => createTheme({ isDark, isHighContrast, reduceMotion, textScale, safeWidth }),
-    [isDark, isHighContrast, reduceMotion, textScale, safeWidth],
+    () => createTheme({ isDark, isHighContrast, reduceMotion, fontScale, textScale, safeWidth }),
+    [isDark, isHighContrast, reduceMotion, fontScale, textScale, safeWidth],
   );
+
+  useEffect(() => setNativeAppearance(appearance), [appearance, setNativeAppearance]);
 
   useEffect(() => {
     void setBackgroundColorAsync(theme.colors.background);

@@ -37,6 +37,10 @@ export function createPreviewServices(): DeviceServices {
     getNow: () => new Date(),
     random: Math.random,
     generateId: randomUUID,
+    setNativeAppearance(appearance) {
+      document.documentElement.style.colorScheme =
+        appearance === 'system' ? 'light dark' : appearance;
+    },
     connectivity,
     reminders: createFakeReminders(),
     speech: createPreviewSpeech(),

@@ -261,6 +261,15 @@ describe('deleting', () => {
     expect(phone.listNotes()).toEqual([]);
   });
 
+  it('counts the records as not backed up once only the backup is deleted', async () => {
+    const { phone } = await createSignedInPhone();
+    jest.spyOn(phone.services.auth, 'deleteUser').mockRejectedValueOnce(new AuthError('network'));
+
+    await expect(phone.state.deleteAccount(TEST_PASSWORD)).rejects.toThrow('network');
+
+    expect(phone.state.pendingCompletionCount).toBe(1);
+  });
+
   it('can be retried when the final wipe fails', async () => {
     const { phone } = await createSignedInPhone();
     jest.spyOn(phone.services.storage, 'multiRemove').mockRejectedValueOnce(new Error('I/O'));

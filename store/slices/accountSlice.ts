@@ -56,6 +56,8 @@ export function createAccountSlice(context: SliceContext): AccountSlice {
     await get().runWithSyncSuspended(async () => {
       await syncApi.deleteAccount(user.id);
       set({ syncFailure: 'accountDeleted' });
+      // If the rest fails, this phone holds the only copy, and must not call it backed up.
+      await runExclusive(() => resetSyncState(context));
       await auth.deleteUser();
     });
   }

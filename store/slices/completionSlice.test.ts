@@ -165,6 +165,15 @@ describe('editing', () => {
     ]);
   });
 
+  test('keeps a note that arrived while the form was open', async () => {
+    const opened = createCompletion('2027-01-10', { note: 'Old' });
+    const phone = await startTestStore({ completions: [{ ...opened, note: 'New' }] });
+
+    await phone.state.editCompletion(opened, { ...EMPTY_REFLECTION, note: 'Old', minutes: 40 });
+
+    expect(phone.state.history.completions).toMatchObject([{ note: 'New', minutes: 40 }]);
+  });
+
   test('advances updatedAt when the clock is behind', async () => {
     const completion = createCompletion('2027-01-14', { updatedAt: '2027-01-20T00:00:00.000Z' });
     const phone = await startTestStore({ completions: [completion] });

@@ -4,7 +4,7 @@ import type { DateKey } from '@/domain/dates';
 import { isDateLocked } from '@/domain/entitlement';
 import { listEarnedMilestones } from '@/domain/milestones';
 import { type Completion, getNextUpdatedAt, type MilestoneType } from '@/domain/records';
-import type { Reflection } from '@/domain/reflection';
+import { pickChangedFields, type Reflection } from '@/domain/reflection';
 import { calculateStreak } from '@/domain/streak';
 import type { TypedData } from '@/domain/syncRecord';
 
@@ -21,12 +21,17 @@ export interface NewCompletion {
 export interface CompletionSlice {
   /** Resolves to the milestones that this completion reached. */
   completeAdventure: (completion: NewCompletion) => Promise<MilestoneType[]>;
+  /** Saves the fields of `reflection` that differ from `completion`, the version that was opened. */
   editCompletion: (completion: Completion, reflection: Reflection) => Promise<void>;
   deleteCompletion: (completion: Completion) => Promise<void>;
 }
 
 export function createCompletionSlice(context: SliceContext): CompletionSlice {
   const { database, get, runExclusive, saveRecords } = context;
+
+  function findCompletion(id: string): Completion | undefined {
+    return get().history.completions.findLast((completion) => completion.id === id);
+  }
 
   /** Returns `completion` with an `updatedAt` later than its stored version's. */
   function stampCompletion(completion: Completion, now: Date): TypedData {
@@ -54,7 +59,7 @@ export function createCompletionSlice(context: SliceContext): CompletionSlice {
         const now = get().refreshClock();
         const { dailyPicks, history } = get();
         // A retry that crosses the end of the grace period must not store the id under two dates.
-        const saved = history.completions.findLast((completion) => completion.id === id);
+        const saved = findCompletion(id);
         const createdAt = now.toISOString();
         const base = saved ?? {
           id,
@@ -80,9 +85,12 @@ export function createCompletionSlice(context: SliceContext): CompletionSlice {
       }),
 
     editCompletion: (completion, reflection) =>
-      runExclusive(() =>
-        saveRecords([stampCompletion({ ...completion, ...reflection }, get().refreshClock())]),
-      ),
+      runExclusive(() => {
+        // Another phone may have changed the record while the form was open.
+        const current = findCompletion(completion.id) ?? completion;
+        const edited = { ...current, ...pickChangedFields(completion, reflection) };
+        return saveRecords([stampCompletion(edited, get().refreshClock())]);
+      }),
 
     deleteCompletion: (completion) =>
       runExclusive(async () => {

@@ -65,6 +65,15 @@ describe('"Delete all my data"', () => {
     expect(syncedStates.map((state) => state.listAllRecords().length)).toEqual([7]);
   });
 
+  test('wipes the records although the reminder cannot be cancelled', async () => {
+    const phone = await launchTestStore(loadStorageFixture());
+    jest.spyOn(phone.services.reminders, 'cancel').mockRejectedValue(new Error('Unavailable'));
+
+    await phone.state.deleteLocalData();
+
+    expect(phone.state.listAllRecords()).toEqual([]);
+  });
+
   test('can be retried after a failed write', async () => {
     const phone = await launchTestStore(loadStorageFixture());
     phone.failNextWrite('records:2027-01');

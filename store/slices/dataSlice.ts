@@ -18,7 +18,6 @@ export function createDataSlice(context: SliceContext): DataSlice {
     async deleteLocalData() {
       // Signing out aborts the sync, so no response in flight can refill the phone.
       await get().signOut();
-      await services.reminders.cancel();
       await services.sharing.removeTemporaryFiles();
       await runExclusive(async () => {
         await clearRecords();
@@ -29,6 +28,7 @@ export function createDataSlice(context: SliceContext): DataSlice {
       });
       set({ lastSwap: null, reminderFailure: null, hasCorruptValues: false });
       get().refreshClock();
+      await get().refreshReminder();
       void get().refreshEntitlement();
     },
   };

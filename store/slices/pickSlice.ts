@@ -9,7 +9,7 @@ import { type DateKey, parseDateKey } from '@/domain/dates';
 import type { DailyPick } from '@/domain/records';
 
 import type { SliceContext } from '../createSliceContext';
-import { createNextOffer } from '../offerAdventure';
+import { createNextOffer } from '../offers';
 import {
   selectIsAdventureLocked,
   selectIsTodayDone,
@@ -56,7 +56,7 @@ export function createPickSlice(context: SliceContext): PickSlice {
     });
   }
 
-  function describeChange(adventure: Adventure, now: Date): PickChange {
+  function createPickChange(adventure: Adventure, now: Date): PickChange {
     const { dailyPicks, today } = get();
     return { date: today, previous: dailyPicks.get(today), adventure, now };
   }
@@ -102,7 +102,7 @@ export function createPickSlice(context: SliceContext): PickSlice {
         const adventure = selectSwappedAdventure(get());
         if (!adventure) return 'unchanged';
         const createPick = get().lastSwap?.wasChosenByUser ? createChosenPick : createOfferedPick;
-        return savePick(createPick(describeChange(adventure, now)));
+        return savePick(createPick(createPickChange(adventure, now)));
       }),
 
     changeEffort: (effort) =>
@@ -114,7 +114,7 @@ export function createPickSlice(context: SliceContext): PickSlice {
     chooseAdventure: (adventure) =>
       changePick(async (now) => {
         if (selectIsAdventureLocked(get(), adventure)) return 'unchanged';
-        return savePick(createChosenPick(describeChange(adventure, now)));
+        return savePick(createChosenPick(createPickChange(adventure, now)));
       }),
   };
 }

@@ -90,6 +90,16 @@ test('turns the switch off when permission was revoked in the background', async
   expect(reminders.scheduled).toBeNull();
 });
 
+test('clears a failure to cancel once a retry succeeds', async () => {
+  const phone = await startTestStore();
+  jest.spyOn(phone.services.reminders, 'cancel').mockRejectedValueOnce(new Error('Unavailable'));
+  await phone.state.refreshReminder();
+
+  await phone.state.refreshReminder();
+
+  expect(phone.state.reminderFailure).toBeNull();
+});
+
 test('reports a failure to schedule, without failing the save that caused it', async () => {
   const { phone, reminders } = await startWithReminder();
   jest.spyOn(reminders, 'schedule').mockRejectedValue(new Error('Alarm service unavailable'));

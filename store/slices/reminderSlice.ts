@@ -30,7 +30,6 @@ export function createReminderSlice(context: SliceContext): ReminderSlice {
       return reminders.cancel();
     }
     await reminders.schedule(get().settings.reminderHour, { skipToday: selectIsTodayDone(get()) });
-    set({ reminderFailure: null });
   }
 
   return {
@@ -46,6 +45,7 @@ export function createReminderSlice(context: SliceContext): ReminderSlice {
     async refreshReminder() {
       try {
         await scheduleMutex.runExclusive(applySchedule);
+        if (get().reminderFailure === 'scheduleFailed') set({ reminderFailure: null });
       } catch {
         set({ reminderFailure: 'scheduleFailed' });
       }

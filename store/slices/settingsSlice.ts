@@ -1,7 +1,7 @@
 import { getNextUpdatedAt, type Settings, UNIX_EPOCH } from '@/domain/records';
 
 import type { SliceContext } from '../createSliceContext';
-import { replaceExcludedChoice } from '../offerAdventure';
+import { replaceExcludedChoice } from '../offers';
 
 export type SettingsChanges = Partial<Omit<Settings, 'updatedAt'>>;
 
