@@ -24,6 +24,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, State> {
         <Spotlight
           picture={PICTURES.toolbox}
           headingLevel={1}
+          isAlert
           title="Something went wrong"
           message="Your saved adventures and notes are safe."
         >

@@ -29,7 +29,7 @@ export function LoadingScreen(): ReactElement {
   return (
     <Screen isCentered>
       {loadStatus === 'readFailed' || loadStatus === 'unsupportedFormat' ? (
-        <Spotlight picture={PICTURES.toolbox} headingLevel={1} {...FAILURES[loadStatus]}>
+        <Spotlight picture={PICTURES.toolbox} headingLevel={1} isAlert {...FAILURES[loadStatus]}>
           <Button label="Try again" onPress={load} />
         </Spotlight>
       ) : (

@@ -84,6 +84,7 @@ export function TodayOffer(): ReactElement {
         <Card>
           <Spotlight
             picture={PICTURES.toolbox}
+            isAlert
             title="Today’s adventure could not be saved"
             message="Nothing was lost. Check that your phone has free space, then try again."
           >

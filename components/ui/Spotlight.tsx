@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { type ImageSourcePropType, StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
+import { useAnnounceMessage } from '@/hooks/useAnnounce';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -15,6 +16,8 @@ interface Props {
   message?: string;
   /** Use 1 when this is the screen's only heading. */
   headingLevel?: 1 | 2;
+  /** Announces `title`. */
+  isAlert?: boolean;
   /** Buttons, below the message. */
   children?: ReactNode;
 }
@@ -25,9 +28,11 @@ export function Spotlight({
   title,
   message,
   headingLevel = 2,
+  isAlert,
   children,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  useAnnounceMessage(isAlert ? title : null);
 
   return (
     <Column gap="md" style={styles.container}>
