@@ -66,7 +66,8 @@ async function startApp(): Promise<void> {
   for (const login of TEST_LOGINS) await seedTestLogin(login);
   if (isStopping) return;
   printTestLogins();
-  expo = spawn('expo', ['start', 'dev', '--offline', ...process.argv.slice(2)], {
+  const expoArguments = ['start', 'dev', '--offline', ...process.argv.slice(2)];
+  expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     stdio: 'inherit',
   });
   expo.on('error', (error) => stopChildren(1, `Expo did not start: ${error.message}`));
