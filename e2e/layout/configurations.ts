@@ -1,0 +1,88 @@
+import type { Page } from '@playwright/test';
+
+import { waitForStableLayout } from '../support/waitForStableLayout';
+
+const VIEWPORTS = {
+  small: { width: 320, height: 568 },
+  phone: { width: 390, height: 844 },
+  tablet: { width: 1180, height: 820 },
+};
+
+const TEXT_SCALES = {
+  standard: { textSize: 'standard', fontScale: 1 },
+  xlarge: { textSize: 'xlarge', fontScale: 1 },
+  // 1.4 × 2 exceeds the cap of 2.
+  cap: { textSize: 'xlarge', fontScale: 2 },
+} as const;
+
+const PALETTES = {
+  light: { colorScheme: 'light', highContrast: false },
+  dark: { colorScheme: 'dark', highContrast: false },
+  lightHighContrast: { colorScheme: 'light', highContrast: true },
+  darkHighContrast: { colorScheme: 'dark', highContrast: true },
+} as const;
+
+export interface Configuration {
+  viewport: keyof typeof VIEWPORTS;
+  textScale: keyof typeof TEXT_SCALES;
+  palette: keyof typeof PALETTES;
+}
+
+type Size = Omit<Configuration, 'palette'>;
+
+const PALETTE_NAMES = Object.keys(PALETTES) as Configuration['palette'][];
+
+/** A state is measured at one size from each group. Together they are all nine sizes. */
+const SIZE_GROUPS: Size[][] = [
+  [{ viewport: 'phone', textScale: 'standard' }],
+  [{ viewport: 'small', textScale: 'cap' }],
+  [
+    { viewport: 'small', textScale: 'standard' },
+    { viewport: 'small', textScale: 'xlarge' },
+    { viewport: 'phone', textScale: 'xlarge' },
+    { viewport: 'phone', textScale: 'cap' },
+  ],
+  [
+    { viewport: 'tablet', textScale: 'standard' },
+    { viewport: 'tablet', textScale: 'xlarge' },
+    { viewport: 'tablet', textScale: 'cap' },
+  ],
+];
+
+function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
+  return items[index % items.length] as Item;
+}
+
+/**
+ * Returns four configurations, one in each palette. Sizes and palettes rotate with `stateIndex`,
+ * so that 16 consecutive states cover all 36 combinations. `LAYOUT_ALL_SIZES` returns nine instead.
+ */
+export function listConfigurations(stateIndex: number): Configuration[] {
+  const sizeIndex = Math.floor(stateIndex / PALETTE_NAMES.length);
+  const sizes = process.env.LAYOUT_ALL_SIZES
+    ? SIZE_GROUPS.flat()
+    : SIZE_GROUPS.map((group) => getCyclicItem(group, sizeIndex));
+  return sizes.map((size, index) => ({
+    ...size,
+    palette: getCyclicItem(PALETTE_NAMES, stateIndex + index),
+  }));
+}
+
+export function formatConfiguration({ viewport, textScale, palette }: Configuration): string {
+  return `${viewport}-${textScale}-${palette}`;
+}
+
+/** Changes the display while the screen stays open. It writes no record, as a write may fail. */
+export async function applyConfiguration(page: Page, configuration: Configuration): Promise<void> {
+  const { colorScheme, highContrast } = PALETTES[configuration.palette];
+  await page.setViewportSize(VIEWPORTS[configuration.viewport]);
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(
+    ({ fontScale, ...changes }) => {
+      daylarkDev.settings.setState({ fontScale });
+      daylarkDev.store.setState(({ settings }) => ({ settings: { ...settings, ...changes } }));
+    },
+    { ...TEXT_SCALES[configuration.textScale], highContrast },
+  );
+  await waitForStableLayout(page);
+}
