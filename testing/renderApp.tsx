@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
@@ -16,6 +17,8 @@ interface RenderOptions {
   /** Leaves storage as it is; an empty one opens on Onboarding. */
   isOnboarded?: boolean;
   isPremium?: boolean;
+  /** The phone's own font scale. */
+  fontScale?: number;
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -32,7 +35,9 @@ export async function renderApp({
   records = [],
   isOnboarded = true,
   isPremium = false,
+  fontScale = 1,
 }: RenderOptions = {}) {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
   if (isOnboarded) await seedStorage(services.storage, records);
   if (isPremium) await services.billing.purchase('yearly');
   const store = createAppStore(services);
@@ -52,10 +57,13 @@ export function restartApp(services: TestServices) {
 }
 
 /** Taps a control, then waits out the double-tap guard. */
-export async function press(name: string | RegExp, role = 'button') {
-  const control = screen.getByRole(role, { name });
+export async function pressElement(control: Parameters<typeof fireEvent.press>[0]) {
   await act(async () => fireEvent.press(control));
   await advanceTime(TAP_GUARD_MS);
+}
+
+export function press(name: string | RegExp, role = 'button') {
+  return pressElement(screen.getByRole(role, { name }));
 }
 
 export async function enterText(label: string, text: string) {
