@@ -32,6 +32,7 @@ it('acceptance 1: accepting the disclaimer shows one adventure on Today', async 
 
 it('acceptance 2: Swap replaces the physical adventure that the week lacks', async () => {
   await renderApp({
+    reduceMotion: false,
     records: [
       createCompletionRecord('2027-01-11', { adventureId: 'three-old-riddles' }),
       createCompletionRecord('2027-01-12', { adventureId: 'call-an-old-friend' }),
@@ -57,7 +58,7 @@ it('acceptance 3: tapping Gentle picks a gentle adventure', async () => {
 });
 
 it('acceptance 4: completing ticks today on the week strip and the Calendar, with a dial and streak of 1', async () => {
-  await renderApp({ records: [createPickRecord('front-door-safari')] });
+  await renderApp({ records: [createPickRecord('front-door-safari')], reduceMotion: false });
 
   await pressInOrder('Start', 'Mark complete');
   await press('Good', 'radio');

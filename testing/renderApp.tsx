@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
@@ -19,10 +19,16 @@ interface RenderOptions {
   isPremium?: boolean;
   /** The phone's own font scale. */
   fontScale?: number;
+  /** On by default, because Jest renders every frame of an animation. */
+  reduceMotion?: boolean;
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  // The preset's mocks record every call, which keeps each rendered tree in memory.
+  jest.clearAllMocks();
+});
 
 /** Runs the timers due within `durationMs`, and the promises and renders that follow from them. */
 export async function advanceTime(durationMs = 0) {
@@ -36,8 +42,10 @@ export async function renderApp({
   isOnboarded = true,
   isPremium = false,
   fontScale = 1,
+  reduceMotion = true,
 }: RenderOptions = {}) {
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
+  jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(reduceMotion);
   if (isOnboarded) await seedStorage(services.storage, records);
   if (isPremium) await services.billing.purchase('yearly');
   const store = createAppStore(services);

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestServices } from '@/testing/createTestServices';
-import { getLastAnnouncement, resumeAt, triggerSystemBack, waitUntil } from '@/testing/phoneSystem';
+import {
+  getLastAnnouncement,
+  resumeAt,
+  triggerSystemBack,
+  advanceClockTo,
+} from '@/testing/phoneSystem';
 import { advanceTime, enterText, press, renderApp } from '@/testing/renderApp';
 import {
   doubleTap,
@@ -221,7 +226,7 @@ describe('midnight', () => {
     const { services, listCompletions } = await openForm(LATE_EVENING);
     await enterText(NOTE_LABEL, 'Stars out');
 
-    await waitUntil(services, '2027-01-15T00:05:00');
+    await advanceClockTo(services, '2027-01-15T00:05:00');
     await press('Save');
 
     expect(listCompletions()).toMatchObject([{ date: '2027-01-14', note: 'Stars out' }]);
@@ -235,7 +240,7 @@ describe('midnight', () => {
     });
     await pressInOrder('Start', 'Mark complete');
 
-    await waitUntil(services, '2027-01-15T00:05:00');
+    await advanceClockTo(services, '2027-01-15T00:05:00');
     await press('Save');
 
     expect(screen.getByText('Saved for yesterday')).toBeOnTheScreen();
@@ -244,7 +249,7 @@ describe('midnight', () => {
   it('says that yesterday has the tick, even beside a milestone', async () => {
     const { services } = await openForm(LATE_EVENING);
 
-    await waitUntil(services, '2027-01-15T00:05:00');
+    await advanceClockTo(services, '2027-01-15T00:05:00');
     await press('Save');
 
     expect(screen.getByText(/First adventure.*yesterday has the tick/)).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { BillingOutcome } from '@/dev/fakeBilling';
 import type { TestServices } from '@/testing/createTestServices';
-import { resumeAt, waitUntil } from '@/testing/phoneSystem';
+import { resumeAt, advanceClockTo } from '@/testing/phoneSystem';
 import { press, renderApp, restartApp } from '@/testing/renderApp';
 import {
   doubleTap,
@@ -267,7 +267,7 @@ describe('a lapse', () => {
     services.billing.outcome = 'error';
     act(() => services.connectivity.setOnline(false));
 
-    await waitUntil(services, '2027-01-21T09:30:00');
+    await advanceClockTo(services, '2027-01-21T09:30:00');
 
     expect(screen.getByText('This is a sample')).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import type { TypedData } from '@/domain/syncRecord';
 import { createCompletion } from '@/testing/createCompletion';
-import { resumeAt, waitUntil } from '@/testing/phoneSystem';
+import { resumeAt, advanceClockTo } from '@/testing/phoneSystem';
 import { enterText, press, pressElement, renderApp } from '@/testing/renderApp';
 import {
   failWrites,
@@ -93,7 +93,7 @@ describe('editing', () => {
     await press('Edit Front door safari');
     await enterText(NOTE_LABEL, 'Saw a heron');
 
-    await waitUntil(services, '2027-01-15T00:00:00');
+    await advanceClockTo(services, '2027-01-15T00:00:00');
 
     expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Saw a heron');
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { adventures } from '@/catalogue';
 import { createTestServices } from '@/testing/createTestServices';
-import { resumeAt, waitUntil } from '@/testing/phoneSystem';
+import { resumeAt, advanceClockTo } from '@/testing/phoneSystem';
 import { enterText, press, renderApp } from '@/testing/renderApp';
 import {
   doubleTap,
@@ -147,7 +147,7 @@ describe('the date', () => {
   it('changes at midnight in the foreground', async () => {
     const { services } = await renderApp({ records: [createCompletionRecord(TODAY)] });
 
-    await waitUntil(services, '2027-01-15T00:00:00');
+    await advanceClockTo(services, '2027-01-15T00:00:00');
 
     expect(screen.getByText('Friday, January 15')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
