@@ -24,7 +24,7 @@ export function GuideScreen({ navigation, route }: ScreenProps<'Guide'>): ReactE
   const { adventureId, startedOn } = route.params;
   const adventure = getAdventure(adventureId);
   const { title, kind, illustrationId, safetyNote, steps } = adventure;
-  const { colors } = useTheme();
+  const { colors, isStacked } = useTheme();
   const announce = useAnnounce();
   const readAloud = useReadAloud();
   const isLocked = useAppStore((state) => selectIsAdventureLocked(state, adventure));
@@ -81,8 +81,11 @@ export function GuideScreen({ navigation, route }: ScreenProps<'Guide'>): ReactE
       scrollKey={stepNumber}
     >
       <StepProgress stepCount={steps.length} filledCount={stepNumber} />
-      <Card banner={<Scene kind={kind} illustrationId={illustrationId} height={140} />}>
-        <AppText variant="secondary" headingLevel={1}>
+      {/* At the largest text sizes the scene and the title would push the step out of sight. */}
+      <Card
+        banner={!isStacked && <Scene kind={kind} illustrationId={illustrationId} height={140} />}
+      >
+        <AppText variant="secondary" headingLevel={1} maxScale={1.4}>
           {title}
         </AppText>
         <FadeIn contentKey={stepNumber}>

@@ -66,7 +66,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
       <AppText variant="title" headingLevel={1}>
         Daylark Plus
       </AppText>
-      <Button label="Not now" variant="quiet" onPress={navigation.goBack} />
+      <Button label="Not now" variant="quiet" onPress={navigation.goBack} style={styles.dismiss} />
     </Row>
   );
   const footer = (
@@ -126,5 +126,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
 }
 
 const styles = StyleSheet.create({
-  topBar: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
+  // Without room beside the title, the button moves above it and stays in the top right corner.
+  topBar: { flexWrap: 'wrap-reverse', rowGap: 0 },
+  dismiss: { marginLeft: 'auto' },
 });

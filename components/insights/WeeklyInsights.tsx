@@ -7,6 +7,7 @@ import { countByKind, listWeekCompletions } from '@/domain/history';
 import { calculateMovement, calculateRunway, rankKindsByMood } from '@/domain/insights';
 import { calculateStreak } from '@/domain/streak';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useTheme } from '@/hooks/useTheme';
 import { useDeferredHistory } from '@/hooks/useDeferredHistory';
 
 import { KindMixCard } from './KindMixCard';
@@ -15,6 +16,7 @@ import { MovementCard } from './MovementCard';
 import { RunwaySection } from './RunwaySection';
 
 export function WeeklyInsights(): ReactElement {
+  const { isStacked } = useTheme();
   const history = useDeferredHistory();
   const today = useAppStore((state) => state.today);
   const streak = calculateStreak(history.dates, today);
@@ -22,12 +24,14 @@ export function WeeklyInsights(): ReactElement {
 
   const weekStart = shiftDate(getWeekStart(today), -weeksAgo * DAYS_IN_WEEK);
   const weekCompletions = listWeekCompletions(history, weekStart);
+  const dateRange = formatDateRange(weekStart, shiftDate(weekStart, DAYS_IN_WEEK - 1));
   const hasEarlierWeek = (history.dates[0] ?? today) < weekStart;
 
   return (
     <>
       <Pager
-        value={formatDateRange(weekStart, shiftDate(weekStart, DAYS_IN_WEEK - 1))}
+        // Left to wrap by itself, the range would break inside its second date.
+        value={isStacked ? dateRange.replace(' to ', ' to\n') : dateRange}
         previousLabel="Previous week"
         nextLabel="Next week"
         onPrevious={hasEarlierWeek ? () => setWeeksAgo(weeksAgo + 1) : null}

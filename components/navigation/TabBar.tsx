@@ -30,6 +30,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const barWidth = contentWidth + SPACE.md;
   const maxLabelScale = Math.max(1, barWidth / state.routes.length / LABEL_WIDTH - 0.1);
+  // In equal columns on a narrow phone, the longest label would touch its pill's rounded ends.
+  const flexBasis = barWidth / state.routes.length < LABEL_WIDTH ? 'auto' : 0;
 
   return (
     <View
@@ -46,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     >
       <LinearGradient
         colors={[`${colors.background}00`, colors.background]}
-        locations={[0, isHighContrast ? 0 : 0.55]}
+        locations={[0, isHighContrast ? 0.01 : 0.55]}
         style={[StyleSheet.absoluteFill, styles.fade]}
       />
       <View
@@ -61,12 +63,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           return (
             <Touchable
               key={key}
-              role="tab"
+              // iOS has no trait for the tab role; a button in a tab bar is read as a tab.
+              role={Platform.OS === 'ios' ? 'button' : 'tab'}
               label={name}
               aria-selected={isSelected}
               isRepeatable
               onPress={() => navigation.navigate(name)}
-              style={[styles.tab, isSelected && { backgroundColor: colors.primary }]}
+              style={[styles.tab, { flexBasis }, isSelected && { backgroundColor: colors.primary }]}
             >
               <Icon name={isSelected ? icons.active : icons.inactive} color={color} isFixedSize />
               <AppText variant="caption" color={color} maxScale={maxLabelScale}>
@@ -85,7 +88,7 @@ const styles = StyleSheet.create({
   fade: { pointerEvents: 'none' },
   bar: { flexDirection: 'row', padding: SPACE.xxs, borderRadius: 36 },
   tab: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',

@@ -18,6 +18,9 @@ interface Props {
   onNext: (() => unknown) | null;
 }
 
+/** Beyond this, a date range needs three lines between the arrows of a small phone. */
+const MAX_TEXT_SCALE = 1.6;
+
 /** A value between two arrows: a month, a week or an hour. */
 export function Pager({
   value,
@@ -40,11 +43,12 @@ export function Pager({
       <AppText
         variant="heading"
         isCentered
+        maxScale={MAX_TEXT_SCALE}
         availableWidth={contentWidth - 2 * (TARGET_SIZE.chip + SPACE.lg)}
         style={styles.value}
       >
         {/* Some locales join "9:00" and "AM" with a no-break space, which would not wrap. */}
-        {value.replace(/\s/g, ' ')}
+        {value.replace(/[\u00a0\u202f]/g, ' ')}
       </AppText>
       <IconButton
         label={nextLabel}

@@ -38,6 +38,9 @@ export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+/** A multiline field leaves room for this word, so that its size is constant during typing. */
+const LONG_WORD = 'granddaughter';
+
 export function TextField({
   label,
   isLabelHidden,
@@ -54,7 +57,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { colors, isDark, textScale } = useTheme();
+  const { colors, contentWidth, isDark, textScale } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const scrollIntoView = useContext(ScrollIntoViewContext);
   const containerRef = useRef<View>(null);
@@ -77,8 +80,8 @@ export function TextField({
   const { lineHeight, ...font } = calculateTextMetrics({
     variant,
     textScale,
-    text: '',
-    availableWidth: Infinity,
+    text: inputProps.multiline ? LONG_WORD : '',
+    availableWidth: contentWidth - 2 * SPACE.md,
   });
   const restingBorderColor = isFocused ? colors.primary : colors.controlBorder;
   const frameColors = {
