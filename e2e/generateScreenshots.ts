@@ -3,6 +3,7 @@ import path from 'node:path';
 import { type Browser, chromium, type Page } from '@playwright/test';
 
 import { getAdventure } from '@/catalogue/getAdventure';
+import { getWeekStart, shiftDate } from '@/domain/dates';
 
 import { applyConfiguration, type Configuration } from './layout/configurations';
 import { tap } from './support/actions';
@@ -12,6 +13,7 @@ import {
   createCompletionRecord,
   createHistory,
   createPickRecord,
+  getAdventureWhere,
   SUBSCRIPTION,
   TODAY,
 } from './support/sampleData';
@@ -31,7 +33,18 @@ const DEFAULT_CONFIGURATION: Configuration = {
 };
 
 const adventure = getAdventure('sketch-your-teapot');
-const history = createHistory(40);
+const WEEK_START = getWeekStart(TODAY);
+/** Monday to Wednesday are fixed, so that the dial and Insights show a full week. */
+const history = [
+  ...createHistory(40, WEEK_START),
+  ...(['physical', 'social', 'mental'] as const).map((expectedKind, dayIndex) =>
+    createCompletionRecord(
+      getAdventureWhere(({ kind }) => kind === expectedKind),
+      shiftDate(WEEK_START, dayIndex),
+      { minutes: 90 },
+    ),
+  ),
+];
 const completion = createCompletionRecord(adventure, TODAY, {
   mood: 'great',
   note: 'The spout took three tries. It’s on the fridge now.',
@@ -57,7 +70,7 @@ const SCREENSHOTS: Screenshot[] = [
 ];
 
 async function saveScreenshot(browser: Browser, screenshot: Screenshot): Promise<void> {
-  const page = await browser.newPage({ ...CONTEXT_OPTIONS, deviceScaleFactor: 1.5 });
+  const page = await browser.newPage(CONTEXT_OPTIONS);
   // Serving the files from here means that the script needs no server and no free port.
   await page.route(`${CONTEXT_OPTIONS.baseURL}/**`, (route) => {
     const filePath = decodeURIComponent(new URL(route.request().url()).pathname);
@@ -68,6 +81,8 @@ async function saveScreenshot(browser: Browser, screenshot: Screenshot): Promise
   await openApp(page, screenshot.seed);
   await screenshot.navigate?.(page);
   await applyConfiguration(page, { ...DEFAULT_CONFIGURATION, ...screenshot.configuration });
+  // The error screen has neither button, so a crash fails the script instead of reaching the docs.
+  await page.getByRole('button', { name: /^(Settings|Back)$/ }).waitFor();
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, screenshot.fileName) });
   await page.close();
 }

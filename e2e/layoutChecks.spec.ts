@@ -1,7 +1,8 @@
 import { expect, type Page, test } from '@playwright/test';
 
+import { applyConfiguration } from './layout/configurations';
 import { findLayoutFaults } from './layout/findLayoutFaults';
-import { tap } from './support/actions';
+import { fillField, tap, tapButtons } from './support/actions';
 import { openApp } from './support/openApp';
 import { waitForStableLayout } from './support/waitForStableLayout';
 
@@ -34,7 +35,17 @@ const PLANTED_FAULTS: PlantedFault[] = [
     navigate: (page) => tap(page, 'Library', 'tab'),
     selector: 'input',
     css: 'font-size: 50px',
-    expectedFault: /^Clipped placeholder: "Search adventures"/,
+    expectedFault: /^Text wider than its field: "Search adventures"/,
+  },
+  {
+    name: 'a typed word wider than its field',
+    async navigate(page) {
+      await tapButtons(page, 'Start', 'Mark complete');
+      await fillField(page, 'A note, if you like', 'A wonderful day');
+    },
+    selector: 'textarea',
+    css: 'font-size: 90px',
+    expectedFault: /^Text wider than its field: "wonderful"/,
   },
   {
     name: 'overlapping text',
@@ -112,4 +123,18 @@ test('the layout checks catch a missing ARIA state when axe is already injected'
   expect(await findLayoutFaults(page)).toContainEqual(
     expect.stringMatching(/^axe aria-required-attr/),
   );
+});
+
+test('a configuration changes the open screen’s width, text size and palette', async ({ page }) => {
+  await openApp(page);
+
+  await applyConfiguration(page, {
+    viewport: 'small',
+    textScale: 'cap',
+    palette: 'darkHighContrast',
+  });
+
+  await expect(page.getByTestId('today-card')).toHaveCSS('width', '288px');
+  await expect(page.getByText('Gentle').last()).toHaveCSS('font-size', '40px');
+  await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(0, 0, 0)');
 });

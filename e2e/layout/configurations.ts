@@ -16,10 +16,10 @@ const TEXT_SCALES = {
 } as const;
 
 const PALETTES = {
-  light: { colorScheme: 'light', highContrast: false },
-  dark: { colorScheme: 'dark', highContrast: false },
-  lightHighContrast: { colorScheme: 'light', highContrast: true },
-  darkHighContrast: { colorScheme: 'dark', highContrast: true },
+  light: { appearance: 'light', highContrast: false },
+  dark: { appearance: 'dark', highContrast: false },
+  lightHighContrast: { appearance: 'light', highContrast: true },
+  darkHighContrast: { appearance: 'dark', highContrast: true },
 } as const;
 
 export interface Configuration {
@@ -74,15 +74,13 @@ export function formatConfiguration({ viewport, textScale, palette }: Configurat
 
 /** Changes the display while the screen stays open. It writes no record, as a write may fail. */
 export async function applyConfiguration(page: Page, configuration: Configuration): Promise<void> {
-  const { colorScheme, highContrast } = PALETTES[configuration.palette];
   await page.setViewportSize(VIEWPORTS[configuration.viewport]);
-  await page.emulateMedia({ colorScheme });
   await page.evaluate(
     ({ fontScale, ...changes }) => {
       daylarkDev.settings.setState({ fontScale });
       daylarkDev.store.setState(({ settings }) => ({ settings: { ...settings, ...changes } }));
     },
-    { ...TEXT_SCALES[configuration.textScale], highContrast },
+    { ...TEXT_SCALES[configuration.textScale], ...PALETTES[configuration.palette] },
   );
   await waitForStableLayout(page);
 }

@@ -28,17 +28,20 @@ function areOverlapping(first: MeasuredContent, second: MeasuredContent): boolea
   );
 }
 
-function findClippedText({ texts, placeholders }: PageMeasurements): string[] {
-  const clippedTexts = texts.filter(({ lineBoxes, containerBoxes, reachableBox }) =>
-    [...containerBoxes, reachableBox].some((box) => lineBoxes.some((line) => !isInside(line, box))),
-  );
-  const clippedPlaceholders = placeholders.filter(
-    ({ width, availableWidth }) => width > availableWidth + TOLERANCE,
-  );
-  return [
-    ...clippedTexts.map(({ name }) => `Clipped text: "${name}"`),
-    ...clippedPlaceholders.map(({ text }) => `Clipped placeholder: "${text}"`),
-  ];
+function findClippedText({ texts }: PageMeasurements): string[] {
+  return texts
+    .filter(({ lineBoxes, containerBoxes, reachableBox }) =>
+      [...containerBoxes, reachableBox].some((box) =>
+        lineBoxes.some((line) => !isInside(line, box)),
+      ),
+    )
+    .map(({ name }) => `Clipped text: "${name}"`);
+}
+
+function findOversizedFieldText({ fieldTexts }: PageMeasurements): string[] {
+  return fieldTexts
+    .filter(({ width, availableWidth }) => width > availableWidth)
+    .map(({ text }) => `Text wider than its field: "${text}"`);
 }
 
 function findOverlappingText({ texts, pictures }: PageMeasurements): string[] {
@@ -77,6 +80,7 @@ function findUnreachableControls({ controls }: PageMeasurements): string[] {
 export function findGeometryFaults(measurements: PageMeasurements): string[] {
   return [
     findClippedText,
+    findOversizedFieldText,
     findOverlappingText,
     findBrokenWords,
     findHorizontalOverflow,

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { INACTIVE_TAB_CONTENT } from '../support/actions';
+
 export interface Box {
   left: number;
   top: number;
@@ -30,11 +32,18 @@ export interface MeasuredControl extends MeasuredItem {
   isCalendarCell: boolean;
 }
 
+interface MeasuredFieldText {
+  text: string;
+  width: number;
+  availableWidth: number;
+}
+
 export interface PageMeasurements {
   texts: MeasuredText[];
   pictures: MeasuredContent[];
   controls: MeasuredControl[];
-  placeholders: { text: string; width: number; availableWidth: number }[];
+  /** Text in a field that must fit one line: a placeholder, or a word of a multiline value. */
+  fieldTexts: MeasuredFieldText[];
   /** How far the content of the page or of any scroll view exceeds its width. */
   horizontalOverflow: number;
   /** How far the longest scroll view can scroll. */
@@ -42,7 +51,7 @@ export interface PageMeasurements {
 }
 
 /** Runs in the browser, so it can use nothing from outside its own body. */
-function collectMeasurements(): PageMeasurements {
+function collectMeasurements(inactiveTabContent: string): PageMeasurements {
   const CONTROLS =
     'button, input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
   const BOTTOM_BARS = '[data-testid=tab-bar], [data-testid=pinned-footer]';
@@ -51,7 +60,9 @@ function collectMeasurements(): PageMeasurements {
   const WORD_PATTERN = /[^ \n\u200b\u2009/–—-]+/g;
 
   const root = document.querySelector('[aria-modal=true]') ?? document.body;
-  const elements = [...root.querySelectorAll('*')].filter((element) => element.checkVisibility());
+  const elements = [...root.querySelectorAll('*')].filter(
+    (element) => element.checkVisibility() && !element.matches(inactiveTabContent),
+  );
   const scrollViews = elements.filter(
     (element) => !element.matches(CONTROLS) && getComputedStyle(element).overflowY === 'auto',
   );
@@ -133,15 +144,14 @@ function collectMeasurements(): PageMeasurements {
     };
   }
 
-  function measurePlaceholder(input: HTMLInputElement): PageMeasurements['placeholders'][number] {
-    const { font, paddingLeft, paddingRight } = getComputedStyle(input);
+  function measureFieldTexts(field: HTMLInputElement | HTMLTextAreaElement): MeasuredFieldText[] {
+    const { font, paddingLeft, paddingRight } = getComputedStyle(field);
+    const availableWidth = field.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
     const context = document.createElement('canvas').getContext('2d') as CanvasRenderingContext2D;
     context.font = font;
-    return {
-      text: input.placeholder,
-      width: context.measureText(input.placeholder).width,
-      availableWidth: input.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight),
-    };
+    const words = field.matches('textarea') ? (field.value.match(WORD_PATTERN) ?? []) : [];
+    const texts = field.value === '' ? [field.placeholder] : words;
+    return texts.map((text) => ({ text, width: context.measureText(text).width, availableWidth }));
   }
 
   const scrollers = [document.documentElement, ...scrollViews];
@@ -165,10 +175,11 @@ function collectMeasurements(): PageMeasurements {
         reachableBox: getReachableBox(element),
         isCalendarCell: element.closest('[data-testid=calendar-week]') !== null,
       })),
-    placeholders: elements
-      .filter((element) => element instanceof HTMLInputElement)
-      .filter((input) => input.placeholder !== '' && input.value === '')
-      .map(measurePlaceholder),
+    fieldTexts: elements
+      .filter(
+        (element) => element instanceof HTMLInputElement || element instanceof HTMLTextAreaElement,
+      )
+      .flatMap(measureFieldTexts),
     horizontalOverflow: Math.max(...scrollers.map((view) => view.scrollWidth - view.clientWidth)),
     verticalOverflow: Math.max(...scrollers.map((view) => view.scrollHeight - view.clientHeight)),
   };
@@ -176,5 +187,5 @@ function collectMeasurements(): PageMeasurements {
 
 /** Measures everything on the screen, scrolled out of sight or not; under a dialog, the dialog. */
 export function measurePage(page: Page): Promise<PageMeasurements> {
-  return page.evaluate(collectMeasurements);
+  return page.evaluate(collectMeasurements, INACTIVE_TAB_CONTENT);
 }

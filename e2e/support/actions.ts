@@ -2,6 +2,9 @@ import type { Locator, Page } from '@playwright/test';
 
 import { TAP_GUARD_MS } from '@/components/ui/TapGuard';
 
+/** A tab that has been visited stays laid out behind the active one. */
+export const INACTIVE_TAB_CONTENT = '[aria-hidden="true"]:has(h1) *';
+
 type ControlRole = 'button' | 'checkbox' | 'radio' | 'switch' | 'tab';
 
 /** Taps the control named `name`, after skipping the time in which the app ignores a second tap. */
@@ -27,7 +30,10 @@ export async function fillCredentials(page: Page, email: string, password: strin
   await fillField(page, 'Password', password);
 }
 
-/** Ignores the screens lower in the stack, which stay in the document. */
+/** Ignores inactive tabs and the screens lower in the stack, which stay in the document. */
 export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true }).first();
+  return page
+    .getByText(text)
+    .and(page.locator(`:visible:not(${INACTIVE_TAB_CONTENT})`))
+    .first();
 }
