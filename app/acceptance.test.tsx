@@ -12,6 +12,7 @@ import {
   NOTE_LABEL,
   openTab,
   pressInOrder,
+  TAB_ROLE,
 } from '@/testing/screenActions';
 import {
   createCompletionRecord,
@@ -25,7 +26,7 @@ it('acceptance 1: accepting the disclaimer shows one adventure on Today', async 
 
   await pressInOrder('Continue', 'Continue', 'Continue', 'I understand');
 
-  expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Today' })).toBeSelected();
   expect(screen.getAllByRole('button', { name: 'Start' })).toHaveLength(1);
   expect(getOfferedAdventure()).toMatchObject({ effort: 'gentle', packId: null });
 });

@@ -1,4 +1,5 @@
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { getLastAnnouncement } from '@/testing/phoneSystem';
 import { enterText, press, renderApp } from '@/testing/renderApp';
@@ -24,7 +25,8 @@ const REQUIRED_STATES: Record<string, string | null> = {
   checkbox: 'checked',
   radio: 'checked',
   switch: 'checked',
-  tab: 'selected',
+  // iOS has no trait for this role.
+  ...(Platform.OS === 'android' && { tab: 'selected' }),
 };
 
 function getName({ props }: HostElement): string | undefined {

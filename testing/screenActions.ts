@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { adventures } from '@/catalogue';
 import { TAP_GUARD_MS } from '@/components/ui/TapGuard';
@@ -6,10 +7,11 @@ import { TAP_GUARD_MS } from '@/components/ui/TapGuard';
 import type { TestServices } from './createTestServices';
 import { advanceTime, press } from './renderApp';
 
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 export const NOTE_LABEL = 'A note, if you like';
 
 export function openTab(name: 'Today' | 'Library' | 'Calendar' | 'Insights') {
-  return press(name, 'tab');
+  return press(name, TAB_ROLE);
 }
 
 export async function pressInOrder(...buttonNames: (string | RegExp)[]) {
