@@ -4,7 +4,7 @@ import type { AppState } from '@/store/AppState';
 import { type AccountLink, DEFAULT_DEVICE_VALUES } from '@/store/persistence/storageFormat';
 
 import { tapButtons } from '../support/actions';
-import { setStoreState } from '../support/devControls';
+import { setStoreState, updateDevSettings } from '../support/devControls';
 import { createHistory, EMAIL, NOW } from '../support/sampleData';
 import type { ScreenState } from './ScreenState';
 
@@ -97,6 +97,14 @@ export const ACCOUNT_STATES: ScreenState[] = [
     seed,
     navigate: (page) => openAccount(page, {}, /^Sign out/),
     expectedText: 'Sign out?',
+  },
+  {
+    name: 'Account, sign-out failure',
+    async navigate(page) {
+      await updateDevSettings(page, { shouldFailWrites: true });
+      await openAccount(page, {}, /^Sign out/, 'Yes, sign out');
+    },
+    expectedText: 'You are still signed in',
   },
   {
     name: 'Account, other owner dialog',

@@ -73,13 +73,15 @@ export const ADVENTURE_STATES: ScreenState[] = [
     expectedText: 'Stop reading',
   },
   {
-    name: 'Detail, speech and sharing failures',
+    name: 'Detail, speech, link and sharing failures',
     seed: createPickSeed(LINKED_ADVENTURE, { shouldFailSharing: true }),
     async navigate(page) {
       await page.evaluate(() => {
         daylarkDev.services.speech.speak = () => Promise.reject(new Error('No voice is installed'));
+        daylarkDev.services.browser.openUrl = () =>
+          Promise.reject(new Error('No browser is installed'));
       });
-      await tapButtons(page, 'Start', 'Invite someone', 'Read aloud');
+      await tapButtons(page, 'Start', /how-to$/, 'Invite someone', 'Read aloud');
     },
     expectedText: 'could not read aloud',
   },

@@ -63,6 +63,14 @@ export const PAYWALL_STATES: ScreenState[] = [
     expectedText: 'That did not go through',
   },
   {
+    name: 'Paywall, restoring',
+    async navigate(page) {
+      await openPaywall(page, PENDING_BILLING);
+      await tap(page, 'Restore');
+    },
+    expectedText: 'Looking for your subscription',
+  },
+  {
     name: 'Paywall, nothing to restore',
     async navigate(page) {
       await openPaywall(page);

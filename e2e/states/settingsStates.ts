@@ -1,7 +1,7 @@
 import { DOCUMENTS } from '@/constants/documents';
 
 import { tap, tapButtons } from '../support/actions';
-import { setStoreState } from '../support/devControls';
+import { setStoreState, updateDevSettings } from '../support/devControls';
 import {
   createHiddenRecord,
   createHistory,
@@ -35,6 +35,14 @@ export const SETTINGS_STATES: ScreenState[] = [
     seed: { records: createHistory(21) },
     navigate: (page) => tapButtons(page, 'Settings', 'Delete all my data'),
     expectedText: 'Not in any backup',
+  },
+  {
+    name: 'Settings, delete failure',
+    async navigate(page) {
+      await updateDevSettings(page, { shouldFailWrites: true });
+      await tapButtons(page, 'Settings', 'Delete all my data', 'Delete everything');
+    },
+    expectedText: 'Not everything could be deleted',
   },
   {
     name: 'Text size',
@@ -73,6 +81,17 @@ export const SETTINGS_STATES: ScreenState[] = [
     seed: { devSettings: { entitlement: SUBSCRIPTION } },
     navigate: (page) => tapButtons(page, 'Settings', /^Daylark Plus/),
     expectedText: 'are open to you',
+  },
+  {
+    name: 'Subscription, app store failure',
+    async navigate(page) {
+      await page.evaluate(() => {
+        daylarkDev.services.browser.openSubscriptionManagement = () =>
+          Promise.reject(new Error('No app store is installed'));
+      });
+      await tapButtons(page, 'Settings', /^Daylark Plus/, 'Manage in the app store');
+    },
+    expectedText: 'The app store could not be opened',
   },
   {
     name: 'Subscription, none and check failure',

@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { adventures } from '@/catalogue';
 import { shiftDate } from '@/domain/dates';
 import { RECORDS_KEY_PREFIX } from '@/store/persistence/storageFormat';
@@ -6,6 +8,7 @@ import { tap, tapButtons } from '../support/actions';
 import { updateDevSettings } from '../support/devControls';
 import {
   COMPLETED_TODAY,
+  createCompletionRecord,
   createHiddenRecord,
   createHistory,
   createPickRecord,
@@ -18,6 +21,12 @@ import type { ScreenState } from './ScreenState';
 const ALL_GENTLE_HIDDEN = adventures
   .filter(({ effort }) => effort === 'gentle')
   .map(createHiddenRecord);
+
+async function saveAfterMidnight(page: Page): Promise<void> {
+  await tapButtons(page, 'Start', 'Mark complete');
+  await page.clock.setSystemTime(`${shiftDate(TODAY, 1)}T00:10:00Z`);
+  await tap(page, 'Save');
+}
 
 export const TODAY_STATES: ScreenState[] = [
   { name: 'Today, first day', expectedText: 'Your streak starts here' },
@@ -37,18 +46,27 @@ export const TODAY_STATES: ScreenState[] = [
     expectedText: LONGEST_NOTE,
   },
   {
+    name: 'Today, done with an adventure that the catalogue lacks',
+    seed: {
+      records: [createCompletionRecord({ ...LONGEST_TITLE_ADVENTURE, id: 'unknown' }, TODAY)],
+    },
+    expectedText: /^An adventure$/,
+  },
+  {
     name: 'Today, milestone toast',
     navigate: (page) => tapButtons(page, 'Start', 'Mark complete', 'Save'),
     expectedText: 'Milestone reached',
   },
   {
     name: 'Today, milestone toast after midnight',
-    async navigate(page) {
-      await tapButtons(page, 'Start', 'Mark complete');
-      await page.clock.setSystemTime(`${shiftDate(TODAY, 1)}T00:10:00Z`);
-      await tap(page, 'Save');
-    },
+    navigate: saveAfterMidnight,
     expectedText: 'You began before midnight',
+  },
+  {
+    name: 'Today, saved for yesterday toast',
+    seed: { records: createHistory(21) },
+    navigate: saveAfterMidnight,
+    expectedText: 'Saved for yesterday',
   },
   {
     name: 'Today, welcome back',
