@@ -45,6 +45,7 @@ const TEXT_PAIRS = [
   ['primary', ...NEUTRAL_SURFACES],
   ['danger', 'background', 'surface'],
   ['onPrimary', 'primary', 'primaryGradientEnd'],
+  ['onHero', 'hero', 'heroGradientEnd'],
   ['warningText', 'warningSurface', 'surface'],
   ...KINDS.map((kind) => [`${kind}.text`, `${kind}.surface`, 'surface']),
 ];

@@ -18,6 +18,9 @@ export interface Palette extends Record<Kind, KindColors> {
   primary: string;
   primaryGradientEnd: string;
   onPrimary: string;
+  hero: string;
+  heroGradientEnd: string;
+  onHero: string;
   danger: string;
   warningSurface: string;
   warningText: string;
@@ -40,6 +43,9 @@ export const PALETTES = {
     primary: '#4338CA',
     primaryGradientEnd: '#1E40AF',
     onPrimary: '#FFFFFF',
+    hero: '#4338CA',
+    heroGradientEnd: '#1E40AF',
+    onHero: '#FFFFFF',
     danger: '#9F1239',
     warningSurface: '#FEF3C7',
     warningText: '#78350F',
@@ -63,6 +69,9 @@ export const PALETTES = {
     primary: '#B4BFFD',
     primaryGradientEnd: '#7DD3FC',
     onPrimary: '#0B1030',
+    hero: '#3730A3',
+    heroGradientEnd: '#1E3A8A',
+    onHero: '#FFFFFF',
     danger: '#FDA4AF',
     warningSurface: '#3B2506',
     warningText: '#FDE68A',
@@ -86,6 +95,9 @@ export const PALETTES = {
     primary: '#1E1B7A',
     primaryGradientEnd: '#1E1B7A',
     onPrimary: '#FFFFFF',
+    hero: '#1E1B7A',
+    heroGradientEnd: '#1E1B7A',
+    onHero: '#FFFFFF',
     danger: '#70081F',
     warningSurface: '#FFF7D6',
     warningText: '#000000',
@@ -109,6 +121,9 @@ export const PALETTES = {
     primary: '#FFE45C',
     primaryGradientEnd: '#FFE45C',
     onPrimary: '#000000',
+    hero: '#1A1A1A',
+    heroGradientEnd: '#1A1A1A',
+    onHero: '#FFFFFF',
     danger: '#FFC2CB',
     warningSurface: '#241A00',
     warningText: '#FFFFFF',

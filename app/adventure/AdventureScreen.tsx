@@ -37,12 +37,9 @@ export function AdventureScreen({ navigation, route }: ScreenProps<'Adventure'>)
   const [startedOn] = useState(useAppStore((state) => state.today));
   const isLocked = useAppStore((state) => selectIsAdventureLocked(state, adventure));
   const chooseAdventure = useAppStore((state) => state.chooseAdventure);
-  const canChoose = useAppStore(
-    (state) =>
-      state.today === startedOn &&
-      !selectIsTodayDone(state) &&
-      selectTodayAdventure(state)?.id !== adventureId,
-  );
+  // Fixed at opening, so that neither midnight nor hiding the adventure changes the main button.
+  const [isTodayPick] = useState(useAppStore(selectTodayAdventure)?.id === adventureId);
+  const canChoose = !useAppStore(selectIsTodayDone) && !isTodayPick;
 
   if (isLocked) return <LockedPackScreen />;
 

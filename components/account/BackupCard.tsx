@@ -22,7 +22,7 @@ function selectSubtitle({ accountLink, syncProgress }: AppState): string | null 
 
 /** When the last backup was, what it holds and what is waiting; or a running backup's progress. */
 export function BackupCard(): ReactElement {
-  const color = useTheme().colors.onPrimary;
+  const color = useTheme().colors.onHero;
   const title = useAppStore(selectBackupTitle);
   const subtitle = useAppStore(selectSubtitle);
   const waitingText = useAppStore(selectWaitingText);

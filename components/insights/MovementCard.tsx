@@ -17,7 +17,7 @@ interface Props {
 
 export function MovementCard({ title, movement: { minutes, percentage } }: Props): ReactElement {
   const { colors, isStacked } = useTheme();
-  const color = colors.onPrimary;
+  const color = colors.onHero;
 
   return (
     <HeroCard

@@ -6,7 +6,7 @@ import { PictureTile } from '@/components/illustrations/PictureTile';
 import { AppText } from '@/components/ui/AppText';
 import { Logo } from '@/components/ui/Logo';
 import { Column, Row } from '@/components/ui/Layout';
-import { PrimaryGradient } from '@/components/ui/PrimaryGradient';
+import { Gradient } from '@/components/ui/Gradient';
 import { UNKNOWN_ADVENTURE_TITLE } from '@/constants/labels';
 import { createTheme, RADIUS, SPACE } from '@/constants/theme';
 import { type DateKey, DAYS_IN_WEEK, shiftDate } from '@/domain/dates';
@@ -36,14 +36,14 @@ export function WeekPostcard({ weekStart, entries, ref }: Props): ReactElement {
           ref={ref}
           collapsable={false}
           testID="week-postcard"
-          style={[styles.postcard, { backgroundColor: colors.primary }]}
+          style={[styles.postcard, { backgroundColor: colors.hero }]}
         >
-          <PrimaryGradient />
+          <Gradient colors={[colors.hero, colors.heroGradientEnd]} />
           <Column gap="xxs">
-            <AppText variant="cardTitle" headingLevel={2} color={colors.onPrimary}>
+            <AppText variant="cardTitle" headingLevel={2} color={colors.onHero}>
               My week of adventures
             </AppText>
-            <AppText variant="secondary" color={colors.onPrimary}>
+            <AppText variant="secondary" color={colors.onHero}>
               {formatDateRange(weekStart, shiftDate(weekStart, DAYS_IN_WEEK - 1))}
             </AppText>
           </Column>
@@ -65,7 +65,7 @@ export function WeekPostcard({ weekStart, entries, ref }: Props): ReactElement {
           </Column>
           <Row>
             <Logo size={32} />
-            <AppText variant="label" color={colors.onPrimary}>
+            <AppText variant="label" color={colors.onHero}>
               Daylark
             </AppText>
           </Row>

@@ -20,7 +20,7 @@ const TILE_TILTS = ['-7deg', '3deg', '-3deg', '7deg'];
 /** What a subscription adds. */
 export function PlusHero(): ReactElement {
   const { colors, contentWidth } = useTheme();
-  const color = colors.onPrimary;
+  const color = colors.onHero;
   const packNames = packs.map(({ name }) => name);
 
   return (

@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
+import { PALETTES } from '@/constants/palettes';
 import { KINDS } from '@/domain/adventure';
-import { useTheme } from '@/hooks/useTheme';
 
 const PIECE_COUNT = 20;
 
-/** One burst from the centre of its parent. It is invisible when `progress` is 0 or 1. */
+/**
+ * One burst from the centre of a hero card, which is dark in every palette. It is invisible when
+ * `progress` is 0 or 1.
+ */
 export function Confetti({ progress }: { progress: Animated.Value }): ReactElement {
-  const { colors } = useTheme();
   const opacity = progress.interpolate({
     inputRange: [0, 0.05, 0.8, 1],
     outputRange: [0, 1, 1, 0],
@@ -26,7 +28,7 @@ export function Confetti({ progress }: { progress: Animated.Value }): ReactEleme
           { translateY: interpolateOffset(Math.sin(angle) * distance * 96) },
           { rotate: `${index * 47}deg` },
         ];
-        const backgroundColor = colors[KINDS[index % KINDS.length] ?? 'creative'].surface;
+        const backgroundColor = PALETTES.dark[KINDS[index % KINDS.length] ?? 'creative'].fill;
         return (
           <Animated.View
             key={index}

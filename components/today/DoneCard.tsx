@@ -49,19 +49,19 @@ export function DoneCard({ completion, extraCount, celebration }: Props): ReactE
           icon="checkmark-circle"
           label="Done today"
           variant="label"
-          color={colors.onPrimary}
+          color={colors.onHero}
         />
-        <AppText variant="button" headingLevel={2} color={colors.onPrimary}>
+        <AppText variant="button" headingLevel={2} color={colors.onHero}>
           {adventure?.title ?? UNKNOWN_ADVENTURE_TITLE}
         </AppText>
       </MediaRow>
-      <ReflectionSummary completion={completion} color={colors.onPrimary} />
+      <ReflectionSummary completion={completion} color={colors.onHero} />
       {extraCount > 0 && (
         <IconLabel
           icon="add-circle"
           label={`${formatCount(extraCount, 'extra')} today`}
           variant="label"
-          color={colors.onPrimary}
+          color={colors.onHero}
         />
       )}
       {reachedMilestones.map(({ type }) => (

@@ -7,7 +7,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { PrimaryGradient } from './PrimaryGradient';
+import { Gradient } from './Gradient';
 import { Touchable } from './Touchable';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'quiet';
@@ -72,7 +72,7 @@ export function Button({
         style,
       ]}
     >
-      {variant === 'primary' && <PrimaryGradient />}
+      {variant === 'primary' && <Gradient colors={[colors.primary, colors.primaryGradientEnd]} />}
       {isBusy && !isStacked && <ActivityIndicator aria-hidden color={color} />}
       {visibleIcon && !isBusy && <Icon name={visibleIcon} color={color} />}
       <AppText

@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-import { PrimaryGradient } from './PrimaryGradient';
+import { Gradient } from './Gradient';
 
 interface CardProps extends ViewProps {
   /** Drawn edge to edge above the content. */
@@ -31,14 +31,21 @@ export function Card({ banner, children, style, ...props }: CardProps): ReactEle
   );
 }
 
-/** The gradient card. Its content uses `colors.onPrimary`. */
+/** The gradient card. Its content uses `colors.onHero`. */
 export function HeroCard({ children, style, ...props }: ViewProps): ReactElement {
   const { colors, isHighContrast } = useTheme();
   return (
-    <View {...props} style={[styles.card, { backgroundColor: colors.primary }, style]}>
-      <View style={[StyleSheet.absoluteFill, styles.card, styles.clipped]}>
-        <PrimaryGradient />
-        {!isHighContrast && <View style={[styles.disc, { backgroundColor: colors.onPrimary }]} />}
+    <View {...props} style={[styles.card, { backgroundColor: colors.hero }, style]}>
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.card,
+          styles.clipped,
+          isHighContrast && { borderWidth: 2, borderColor: colors.primary },
+        ]}
+      >
+        <Gradient colors={[colors.hero, colors.heroGradientEnd]} />
+        {!isHighContrast && <View style={[styles.disc, { backgroundColor: colors.onHero }]} />}
       </View>
       <View style={[styles.content, styles.heroContent]}>{children}</View>
     </View>

@@ -46,7 +46,7 @@ export function Chip({
   isExpanded,
   tint,
 }: Props): ReactElement {
-  const { colors, isHighContrast, isStacked } = useTheme();
+  const { colors, isHighContrast } = useTheme();
   const color = tint?.text ?? (isSelected ? colors.primary : colors.text);
   const unselectedBorderWidth = isHighContrast ? 2 : 1;
   const borderWidth = isSelected ? SELECTED_BORDER_WIDTH : unselectedBorderWidth;
@@ -72,7 +72,7 @@ export function Chip({
       <Column gap="xxs" style={styles.content}>
         {picture && <Picture source={picture} size={44} />}
         <Row style={styles.labelRow}>
-          {icon && !(isStacked && label.length > 8) && <Icon name={icon} color={color} size={22} />}
+          {icon && <Icon name={icon} color={color} size={22} />}
           <AppText
             variant={picture ? 'label' : 'chip'}
             color={color}

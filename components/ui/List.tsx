@@ -91,10 +91,15 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): React
       style={[
         styles.track,
         isOn && styles.trackOn,
-        { backgroundColor: isOn ? colors.primary : colors.controlBorder },
+        {
+          backgroundColor: isOn ? colors.primary : colors.surfaceMuted,
+          borderColor: isOn ? colors.primary : colors.controlBorder,
+        },
       ]}
     >
-      <View style={[styles.thumb, { backgroundColor: colors.surface }]}>
+      <View
+        style={[styles.thumb, { backgroundColor: isOn ? colors.surface : colors.controlBorder }]}
+      >
         {isOn && <Icon name="checkmark-sharp" color={colors.primary} size={18} isFixedSize />}
       </View>
     </View>
@@ -128,11 +133,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.tile,
   },
-  track: { width: 58, padding: SPACE.xxs, borderRadius: RADIUS.pill },
+  track: { width: 60, padding: 3, borderWidth: 2, borderRadius: RADIUS.pill },
   trackOn: { alignItems: 'flex-end' },
   thumb: {
-    width: 28,
-    height: 28,
+    width: 26,
+    height: 26,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,

@@ -35,7 +35,7 @@ export const ACCOUNT_FORM_STATES: ScreenState[] = [
     name: 'Sign up, malformed email and short password',
     async navigate(page) {
       await openSignUp(page);
-      await fillCredentials(page, 'margaret', 'short');
+      await fillCredentials(page, 'someone', 'short');
       await tapButtons(page, 'Show password', 'Create account');
     },
     expectedText: 'Check your email address',

@@ -13,7 +13,7 @@ export const TODAY = '2026-01-22';
 export const NOW = new Date(`${TODAY}T09:30:00Z`);
 export const YESTERDAY = shiftDate(TODAY, -1);
 
-export const EMAIL = 'margaret.williamson@example.com';
+export const EMAIL = 'morning.adventurers@example.com';
 
 export const SUBSCRIPTION: Entitlement = {
   premium: true,
