@@ -32,21 +32,19 @@ type Size = Omit<Configuration, 'palette'>;
 
 const PALETTE_NAMES = Object.keys(PALETTES) as Configuration['palette'][];
 
-/** A state is measured at one size from each group. Together they are all nine sizes. */
-const SIZE_GROUPS: Size[][] = [
-  [{ viewport: 'phone', textScale: 'standard' }],
-  [{ viewport: 'small', textScale: 'cap' }],
-  [
-    { viewport: 'small', textScale: 'standard' },
-    { viewport: 'small', textScale: 'xlarge' },
-    { viewport: 'phone', textScale: 'xlarge' },
-    { viewport: 'phone', textScale: 'cap' },
-  ],
-  [
-    { viewport: 'tablet', textScale: 'standard' },
-    { viewport: 'tablet', textScale: 'xlarge' },
-    { viewport: 'tablet', textScale: 'cap' },
-  ],
+const REQUIRED_SIZES: Size[] = [
+  { viewport: 'phone', textScale: 'standard' },
+  { viewport: 'small', textScale: 'cap' },
+];
+
+const ROTATING_SIZES: Size[] = [
+  { viewport: 'small', textScale: 'standard' },
+  { viewport: 'tablet', textScale: 'standard' },
+  { viewport: 'small', textScale: 'xlarge' },
+  { viewport: 'tablet', textScale: 'xlarge' },
+  { viewport: 'phone', textScale: 'xlarge' },
+  { viewport: 'tablet', textScale: 'cap' },
+  { viewport: 'phone', textScale: 'cap' },
 ];
 
 function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
@@ -54,15 +52,14 @@ function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
 }
 
 /**
- * Returns four configurations, one in each palette. Sizes and palettes rotate with `stateIndex`,
- * so that 16 consecutive states cover all 36 combinations. `LAYOUT_ALL_SIZES` returns nine instead.
+ * Returns the required sizes and one other, or all nine if `LAYOUT_ALL_SIZES` is set. Seven sizes and
+ * four palettes rotate with `stateIndex`, so 28 consecutive states cover all 36 combinations.
  */
 export function listConfigurations(stateIndex: number): Configuration[] {
-  const sizeIndex = Math.floor(stateIndex / PALETTE_NAMES.length);
-  const sizes = process.env.LAYOUT_ALL_SIZES
-    ? SIZE_GROUPS.flat()
-    : SIZE_GROUPS.map((group) => getCyclicItem(group, sizeIndex));
-  return sizes.map((size, index) => ({
+  const otherSizes = process.env.LAYOUT_ALL_SIZES
+    ? ROTATING_SIZES
+    : [getCyclicItem(ROTATING_SIZES, stateIndex)];
+  return [...REQUIRED_SIZES, ...otherSizes].map((size, index) => ({
     ...size,
     palette: getCyclicItem(PALETTE_NAMES, stateIndex + index),
   }));

@@ -1,6 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { INACTIVE_TAB } from '../support/actions';
+
 const RULES = {
   'color-contrast-enhanced': { enabled: true },
   // These concern the landmarks of a web document, which a phone screen does not have.
@@ -15,6 +17,7 @@ export async function findAxeViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page, axeSource })
     // The default mode supports cross-origin frames by opening a second page for each run.
     .setLegacyMode()
+    .exclude(INACTIVE_TAB)
     .options({ rules: RULES, resultTypes: ['violations'], preload: false })
     .analyze();
   return violations.flatMap(({ id, nodes }) =>

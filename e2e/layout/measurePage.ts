@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { INACTIVE_TAB_CONTENT } from '../support/actions';
+import { INACTIVE_TAB } from '../support/actions';
 
 export interface Box {
   left: number;
@@ -51,7 +51,7 @@ export interface PageMeasurements {
 }
 
 /** Runs in the browser, so it can use nothing from outside its own body. */
-function collectMeasurements(inactiveTabContent: string): PageMeasurements {
+function collectMeasurements(inactiveTabSelector: string): PageMeasurements {
   const CONTROLS =
     'button, input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
   const BOTTOM_BARS = '[data-testid=tab-bar], [data-testid=pinned-footer]';
@@ -61,7 +61,7 @@ function collectMeasurements(inactiveTabContent: string): PageMeasurements {
 
   const root = document.querySelector('[aria-modal=true]') ?? document.body;
   const elements = [...root.querySelectorAll('*')].filter(
-    (element) => element.checkVisibility() && !element.matches(inactiveTabContent),
+    (element) => element.checkVisibility() && !element.closest(inactiveTabSelector),
   );
   const scrollViews = elements.filter(
     (element) => !element.matches(CONTROLS) && getComputedStyle(element).overflowY === 'auto',
@@ -187,5 +187,5 @@ function collectMeasurements(inactiveTabContent: string): PageMeasurements {
 
 /** Measures everything on the screen, scrolled out of sight or not; under a dialog, the dialog. */
 export function measurePage(page: Page): Promise<PageMeasurements> {
-  return page.evaluate(collectMeasurements, INACTIVE_TAB_CONTENT);
+  return page.evaluate(collectMeasurements, INACTIVE_TAB);
 }

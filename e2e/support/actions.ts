@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { TAP_GUARD_MS } from '@/components/ui/TapGuard';
 
 /** A tab that has been visited stays laid out behind the active one. */
-export const INACTIVE_TAB_CONTENT = '[aria-hidden="true"]:has(h1) *';
+export const INACTIVE_TAB = '[aria-hidden="true"]:has(h1)';
 
 type ControlRole = 'button' | 'checkbox' | 'radio' | 'switch' | 'tab';
 
@@ -34,6 +34,6 @@ export async function fillCredentials(page: Page, email: string, password: strin
 export function getVisibleText(page: Page, text: string | RegExp): Locator {
   return page
     .getByText(text)
-    .and(page.locator(`:visible:not(${INACTIVE_TAB_CONTENT})`))
+    .and(page.locator(`:visible:not(${INACTIVE_TAB} *)`))
     .first();
 }

@@ -5,10 +5,29 @@ import { findChromium } from '../../scripts/findChromium';
 /** Where the output of `npm run build:preview` is served. */
 export const PREVIEW = { directory: 'dev/dist', host: '127.0.0.1', port: 8130 };
 
+const DISABLED_FEATURES = [
+  // Even headless, Chromium loads these two pages of its own for every new context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's, so it repeats those that delay input or use the network.
+  'PaintHolding',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'OptimizationHints',
+  'NetworkTimeServiceQuerying',
+  'PreconnectToSearch',
+  'AimEnabled',
+];
+
 export const LAUNCH_OPTIONS: LaunchOptions = {
   executablePath: findChromium(),
-  // Hinting rounds glyph widths to whole pixels, which phones do not.
-  args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    `--disable-features=${DISABLED_FEATURES.join(',')}`,
+    // Hinting rounds glyph widths to whole pixels, which phones do not.
+    '--font-render-hinting=none',
+  ],
 };
 
 export const CONTEXT_OPTIONS = {
