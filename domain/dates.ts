@@ -31,11 +31,16 @@ export function shiftDate(date: DateKey, dayCount: number): DateKey {
   return toDateKey(addDays(parseDateKey(date), dayCount));
 }
 
+/** Returns the calendar days from 1970-01-01 to `date`. */
+export function toDayNumber(date: DateKey): number {
+  // Date.parse reads the key as UTC, where no day is shortened by a clock change. The streak calls
+  // this once per date in the history, where parsing to local time is too slow.
+  return Date.parse(date) / millisecondsInDay;
+}
+
 /** Returns the calendar days from `start` to `end`, negative if `end` is earlier. */
 export function countDaysBetween(start: DateKey, end: DateKey): number {
-  // Date.parse reads both keys as UTC, where no day is shortened by a clock change. The streak
-  // calls this once per date in the history, where parsing to local time is too slow.
-  return (Date.parse(end) - Date.parse(start)) / millisecondsInDay;
+  return toDayNumber(end) - toDayNumber(start);
 }
 
 /** Returns the Monday of the week that contains `date`. */

@@ -1,5 +1,5 @@
 import { type Adventure, isSuitable, KINDS } from './adventure';
-import { countDaysBetween } from './dates';
+import { toDayNumber } from './dates';
 import type { SelectionInput } from './selectAdventure';
 
 type IdeaInput = Pick<
@@ -15,7 +15,7 @@ export function selectIdeas({
   filters,
   hiddenAdventureIds,
 }: IdeaInput): Adventure[] {
-  const dayNumber = countDaysBetween('1970-01-01', today);
+  const dayNumber = toDayNumber(today);
   const candidates = adventures.filter(
     (adventure) =>
       adventure.packId === null &&

@@ -1,4 +1,4 @@
-import { countDaysBetween, type DateKey, shiftDate } from './dates';
+import { type DateKey, toDayNumber } from './dates';
 
 export interface Streak {
   current: number;
@@ -10,19 +10,19 @@ const MAX_GAP_DAY_COUNT = 2;
 
 /** Counts the completed dates in the latest and the longest run. `dates` must be ascending. */
 export function calculateStreak(dates: readonly DateKey[], today: DateKey): Streak {
-  // After westward travel, a completion can be dated one day ahead.
-  const tomorrow = shiftDate(today, 1);
+  const todayNumber = toDayNumber(today);
   let runLength = 0;
   let longest = 0;
-  let previousDate: DateKey | null = null;
-  const continuesRun = (date: DateKey): boolean =>
-    previousDate !== null && countDaysBetween(previousDate, date) <= MAX_GAP_DAY_COUNT;
+  let previousDayNumber = -Infinity;
 
   for (const date of dates) {
-    if (date > tomorrow) break;
-    runLength = continuesRun(date) ? runLength + 1 : 1;
+    const dayNumber = toDayNumber(date);
+    // After westward travel, a completion can be dated one day ahead.
+    if (dayNumber > todayNumber + 1) break;
+    runLength = dayNumber - previousDayNumber <= MAX_GAP_DAY_COUNT ? runLength + 1 : 1;
     longest = Math.max(longest, runLength);
-    previousDate = date;
+    previousDayNumber = dayNumber;
   }
-  return { current: continuesRun(today) ? runLength : 0, longest };
+  const isRunCurrent = todayNumber - previousDayNumber <= MAX_GAP_DAY_COUNT;
+  return { current: isRunCurrent ? runLength : 0, longest };
 }

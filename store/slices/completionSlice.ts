@@ -3,7 +3,12 @@ import { createCompletedPick } from '@/domain/dailyPick';
 import type { DateKey } from '@/domain/dates';
 import { isDateLocked } from '@/domain/entitlement';
 import { listEarnedMilestones } from '@/domain/milestones';
-import { type Completion, getNextUpdatedAt, type MilestoneType } from '@/domain/records';
+import {
+  type Completion,
+  getNextUpdatedAt,
+  MILESTONE_TYPES,
+  type MilestoneType,
+} from '@/domain/records';
 import { pickChangedFields, type Reflection } from '@/domain/reflection';
 import { calculateStreak } from '@/domain/streak';
 import type { TypedData } from '@/domain/syncRecord';
@@ -43,6 +48,7 @@ export function createCompletionSlice(context: SliceContext): CompletionSlice {
 
   async function saveEarnedMilestones(now: Date): Promise<MilestoneType[]> {
     const { history, milestones, today } = get();
+    if (milestones.size === MILESTONE_TYPES.length) return [];
     const { longest } = calculateStreak(history.dates, today);
     const types = listEarnedMilestones(history, longest).filter((type) => !milestones.has(type));
     if (types.length === 0) return types;
