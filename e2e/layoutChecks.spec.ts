@@ -74,7 +74,7 @@ const PLANTED_FAULTS: PlantedFault[] = [
   {
     name: 'a calendar cell under 44 wide',
     navigate: (page) => tap(page, 'Calendar', 'tab'),
-    selector: '[data-testid="calendar-week"] > *',
+    selector: '[data-testid="calendar-days"] > button',
     css: 'min-width: 0; width: 43px',
     expectedFault: /^Undersized control: ".*January.*" is 43/,
   },

@@ -4,7 +4,7 @@ import type { History } from '@/domain/history';
 
 import { useAppStore } from './useAppStore';
 
-/** The history, for tabs that are hidden during a save: they update after Today is on screen. */
+/** The history, for views that can update just after a save's first frame. */
 export function useDeferredHistory(): History {
   return useDeferredValue(useAppStore((state) => state.history));
 }

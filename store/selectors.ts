@@ -40,7 +40,7 @@ export function selectSwappedAdventure(state: AppState): Adventure | null {
   const { lastSwap, today } = state;
   if (lastSwap?.date !== today) return null;
   const canRestore =
-    lastSwap.toAdventureId === state.dailyPicks.get(today)?.adventureId &&
+    lastSwap.from.id !== state.dailyPicks.get(today)?.adventureId &&
     (lastSwap.wasChosenByUser || isSuitable(lastSwap.from, state.settings)) &&
     !state.hiddenAdventureIds.has(lastSwap.from.id) &&
     !selectIsAdventureLocked(state, lastSwap.from);

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { DayDetails } from '@/components/calendar/DayDetails';
 import { MilestoneList } from '@/components/calendar/MilestoneList';
 import { MonthGrid } from '@/components/calendar/MonthGrid';
+import { Deferred } from '@/components/ui/Deferred';
 import { List, ListRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
@@ -64,23 +65,25 @@ function CalendarContent({ today }: { today: DateKey }): ReactElement {
           message="Your older notes are safe. Daylark Plus opens every day before the last two weeks."
         />
       )}
-      <MilestoneList />
-      <Section title="Keepsakes">
-        <List>
-          <ListRow
-            icon="image"
-            title="Share my week"
-            detail="A picture for family"
-            onPress={() => navigation.navigate('ShareWeek')}
-          />
-          <ListRow
-            icon="print"
-            title="Print my journal"
-            detail="A month in large print"
-            onPress={() => navigation.navigate('Journal', { month })}
-          />
-        </List>
-      </Section>
+      <Deferred>
+        <MilestoneList />
+        <Section title="Keepsakes">
+          <List>
+            <ListRow
+              icon="image"
+              title="Share my week"
+              detail="A picture for family"
+              onPress={() => navigation.navigate('ShareWeek')}
+            />
+            <ListRow
+              icon="print"
+              title="Print my journal"
+              detail="A month in large print"
+              onPress={() => navigation.navigate('Journal', { month })}
+            />
+          </List>
+        </Section>
+      </Deferred>
     </TabScreen>
   );
 }

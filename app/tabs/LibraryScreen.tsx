@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { AdventureSearch } from '@/components/library/AdventureSearch';
 import { LibraryIdeas } from '@/components/library/LibraryIdeas';
 import { PackGrid } from '@/components/library/PackGrid';
+import { Deferred } from '@/components/ui/Deferred';
 import { Section } from '@/components/ui/Section';
 import { TabScreen } from '@/components/ui/TabScreen';
 import type { Adventure } from '@/domain/adventure';
@@ -19,9 +20,11 @@ export function LibraryScreen(): ReactElement {
     <TabScreen overline="Find something to do" title="Library">
       <AdventureSearch onSelect={openAdventure}>
         <LibraryIdeas onSelect={openAdventure} />
-        <Section title="Themed packs">
-          <PackGrid />
-        </Section>
+        <Deferred>
+          <Section title="Themed packs">
+            <PackGrid />
+          </Section>
+        </Deferred>
       </AdventureSearch>
     </TabScreen>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -33,8 +33,6 @@ export function DayCell({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const isFuture = date > today && !kind;
-  const plainColor = isLocked || isFuture ? colors.textSecondary : colors.text;
-  const color = kind ? colors[kind].text : plainColor;
 
   return (
     <Touchable
@@ -42,48 +40,35 @@ export function DayCell({
       isDisabled={isFuture}
       isRepeatable={!isLocked}
       onPress={() => onPress(date)}
-      style={[styles.cell, { width, minWidth: width }]}
+      style={[
+        styles.cell,
+        // A border in the card's colour makes the gap, so that the whole column can be tapped.
+        { width, minWidth: width, borderColor: colors.surface },
+        isLocked && { backgroundColor: colors.surfaceLocked },
+        kind && { backgroundColor: colors[kind].surface },
+        date === today && { borderColor: colors.primary, borderStyle: 'dashed' },
+        isSelected && { borderColor: colors.primary, borderStyle: 'solid' },
+      ]}
     >
-      <View
-        style={[
-          styles.face,
-          isLocked && { backgroundColor: colors.surfaceLocked },
-          kind && { backgroundColor: colors[kind].surface },
-          date === today && { borderColor: colors.primary, borderStyle: 'dashed' },
-          isSelected && { borderColor: colors.primary, borderStyle: 'solid' },
-        ]}
+      <AppText
+        variant="label"
+        color={isLocked || isFuture ? colors.textSecondary : colors.text}
+        maxScale={width / 34}
       >
-        <AppText
-          variant={isLocked || isFuture ? 'secondary' : 'label'}
-          color={color}
-          maxScale={width / 34}
-        >
-          {Number(date.slice(-2))}
-        </AppText>
-        <View style={styles.mark}>
-          {(kind || isLocked) && (
-            <Icon
-              name={isLocked ? 'lock-closed' : 'checkmark-sharp'}
-              color={color}
-              size={isLocked ? 15 : 18}
-              isFixedSize
-            />
-          )}
-        </View>
-      </View>
+        {Number(date.slice(-2))}
+      </AppText>
+      {kind && <Icon name="checkmark-sharp" color={colors.text} size={18} isFixedSize />}
+      {isLocked && <Icon name="lock-closed" color={colors.textSecondary} size={15} isFixedSize />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { padding: 1.5 },
-  face: {
-    flexGrow: 1,
+  cell: {
+    minHeight: 52,
     alignItems: 'center',
-    paddingTop: 2,
+    paddingVertical: 2,
     borderWidth: 2,
-    borderColor: 'transparent',
-    borderRadius: RADIUS.tile,
+    borderRadius: RADIUS.tile + 2,
   },
-  mark: { height: 20 },
 });

@@ -6,9 +6,11 @@ import { Pager } from '@/components/ui/Pager';
 import { WEEKDAY_LABELS } from '@/constants/labels';
 import { RADIUS, SPACE } from '@/constants/theme';
 import {
-  buildMonthGrid,
+  countDaysBetween,
   type DateKey,
   DAYS_IN_WEEK,
+  getWeekStart,
+  listMonthDates,
   type MonthKey,
   shiftMonth,
   toMonthKey,
@@ -41,15 +43,18 @@ export function MonthGrid({
   const today = useAppStore((state) => state.today);
   const isPremium = useAppStore((state) => state.isPremium);
 
+  const firstDate = `${month}-01`;
   // The previous month is always reachable, for yesterday and for the last two weeks.
   const hasPreviousMonth = month >= toMonthKey(today) || month > toMonthKey(dates[0] ?? today);
   const hasNextMonth = month < toMonthKey(today) || month < toMonthKey(dates.at(-1) ?? today);
   // On a narrow phone the card spreads into the gutters, so that the cells stay wide enough.
   const cellWidth = Math.max(MIN_CELL_WIDTH, Math.floor((contentWidth - SPACE.md) / DAYS_IN_WEEK));
-  const width = Math.max(contentWidth, cellWidth * DAYS_IN_WEEK + 2 * borderWidth);
+  // The extra point keeps pixel rounding from wrapping a week early.
+  const daysWidth = cellWidth * DAYS_IN_WEEK + 1;
+  const width = Math.max(contentWidth, daysWidth + 2 * borderWidth);
 
-  function renderDay(date: DateKey | null, index: number): ReactElement {
-    if (!date) return <View key={index} style={{ width: cellWidth }} />;
+  // Keyed by day of the month, so that a change of month reuses each cell and its number.
+  function renderDay(date: DateKey, index: number): ReactElement {
     const isLocked = isDateLocked(date, today, isPremium);
     return (
       <DayCell
@@ -66,7 +71,7 @@ export function MonthGrid({
   }
 
   return (
-    <View style={[styles.card, cardStyle, { width }]}>
+    <View testID="month-grid" style={[styles.card, cardStyle, { width }]}>
       <View style={styles.pager}>
         <Pager
           value={formatMonth(month)}
@@ -90,11 +95,10 @@ export function MonthGrid({
           </AppText>
         ))}
       </View>
-      {buildMonthGrid(month).map((week, index) => (
-        <View key={index} testID="calendar-week" style={styles.week}>
-          {week.map(renderDay)}
-        </View>
-      ))}
+      <View testID="calendar-days" style={[styles.days, { width: daysWidth }]}>
+        <View style={{ width: cellWidth * countDaysBetween(getWeekStart(firstDate), firstDate) }} />
+        {listMonthDates(month).map(renderDay)}
+      </View>
     </View>
   );
 }
@@ -102,5 +106,6 @@ export function MonthGrid({
 const styles = StyleSheet.create({
   card: { alignSelf: 'center', paddingBottom: SPACE.sm, borderRadius: RADIUS.card },
   pager: { padding: SPACE.sm, paddingBottom: SPACE.xs },
+  days: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'center' },
   week: { flexDirection: 'row', justifyContent: 'center' },
 });

@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
-import { Circle, G, Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
 import type { Kind } from '@/domain/adventure';
 
 /** Wide enough for a tablet; a phone shows the middle. */
 export const SCENE_SIZE = { width: 720, height: 140 };
 
+type Dot = [x: number, y: number, radius: number];
+
 interface SceneLayers {
   far: string;
   near: string;
   accents: string;
-  dots: [x: number, y: number, radius: number][];
+  dots: Dot[];
 }
 
 function drawPine(x: number, y: number, height: number): string {
@@ -26,6 +28,11 @@ function drawHouse(x: number, width: number, height: number): string {
 
 function drawSparkle(x: number, y: number, size: number): string {
   return `M${x} ${y - size}q0 ${size} ${size} ${size}q${-size} 0 ${-size} ${size}q0 ${-size} ${-size} ${-size}q${size} 0 ${size} ${-size}Z`;
+}
+
+function drawDot([x, y, radius]: Dot): string {
+  const halfCircle = `a${radius} ${radius} 0 0 0`;
+  return `M${x - radius} ${y}${halfCircle} ${2 * radius} 0${halfCircle} ${-2 * radius} 0Z`;
 }
 
 function drawPennant(x: number, y: number): string {
@@ -115,9 +122,7 @@ export function SceneShapes({ kind, color }: Props): ReactElement {
       <Path d={far} fillOpacity={0.17} fillRule="evenodd" />
       <Path d={near} fillOpacity={0.26} />
       <Path d={accents} fillOpacity={0.36} />
-      {dots.map(([x, y, radius]) => (
-        <Circle key={x} cx={x} cy={y} r={radius} fillOpacity={0.24} />
-      ))}
+      <Path d={dots.map(drawDot).join('')} fillOpacity={0.24} />
     </G>
   );
 }

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { Deferred } from '@/components/ui/Deferred';
 import { Pager } from '@/components/ui/Pager';
 import { DAYS_IN_WEEK, getWeekStart, shiftDate } from '@/domain/dates';
 import { formatDateRange } from '@/domain/formatting';
@@ -42,11 +43,13 @@ export function WeeklyInsights(): ReactElement {
         movement={calculateMovement(weekCompletions)}
       />
       <KindMixCard title="Your mix" kindCounts={countByKind(weekCompletions)} />
-      <RunwaySection
-        title="Your habit runway"
-        runway={calculateRunway(history, streak.current, today)}
-      />
-      <KindMoodCard kindMoods={rankKindsByMood(history.completions)} />
+      <Deferred>
+        <RunwaySection
+          title="Your habit runway"
+          runway={calculateRunway(history, streak.current, today)}
+        />
+        <KindMoodCard kindMoods={rankKindsByMood(history.completions)} />
+      </Deferred>
     </>
   );
 }

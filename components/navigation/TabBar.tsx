@@ -25,13 +25,42 @@ const LABEL_WIDTH = 78;
 /** The iOS inset has room to spare above the home indicator; Android's may be full of buttons. */
 const BOTTOM_OFFSET = Platform.OS === 'android' ? SPACE.xxs : -SPACE.sm;
 
+interface TabProps {
+  name: keyof TabParams;
+  isSelected: boolean;
+  /** An equal share of the bar. */
+  width: number;
+  onSelect: (name: string) => void;
+}
+
+function Tab({ name, isSelected, width, onSelect }: TabProps): ReactElement {
+  const { colors } = useTheme();
+  const color = isSelected ? colors.onPrimary : colors.textSecondary;
+  // In equal columns on a narrow phone, the longest label would touch its pill's rounded ends.
+  const flexBasis = width < LABEL_WIDTH ? 'auto' : 0;
+
+  return (
+    <Touchable
+      // iOS has no trait for the tab role; a button in a tab bar is read as a tab.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
+      label={name}
+      aria-selected={isSelected}
+      isRepeatable
+      onPress={() => onSelect(name)}
+      style={[styles.tab, { flexBasis }, isSelected && { backgroundColor: colors.primary }]}
+    >
+      <Icon name={TAB_ICONS[name][isSelected ? 'active' : 'inactive']} color={color} isFixedSize />
+      <AppText variant="caption" color={color} maxScale={Math.max(1, width / LABEL_WIDTH - 0.1)}>
+        {name}
+      </AppText>
+    </Touchable>
+  );
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { cardStyle, colors, contentWidth, isHighContrast } = useTheme();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const barWidth = contentWidth + SPACE.md;
-  const maxLabelScale = Math.max(1, barWidth / state.routes.length / LABEL_WIDTH - 0.1);
-  // In equal columns on a narrow phone, the longest label would touch its pill's rounded ends.
-  const flexBasis = barWidth / state.routes.length < LABEL_WIDTH ? 'auto' : 0;
 
   return (
     <View
@@ -56,28 +85,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
         style={[styles.bar, cardStyle, { width: barWidth }]}
       >
-        {state.routes.map(({ key, name }, index) => {
-          const isSelected = index === state.index;
-          const color = isSelected ? colors.onPrimary : colors.textSecondary;
-          const icons = TAB_ICONS[name as keyof TabParams];
-          return (
-            <Touchable
-              key={key}
-              // iOS has no trait for the tab role; a button in a tab bar is read as a tab.
-              role={Platform.OS === 'ios' ? 'button' : 'tab'}
-              label={name}
-              aria-selected={isSelected}
-              isRepeatable
-              onPress={() => navigation.navigate(name)}
-              style={[styles.tab, { flexBasis }, isSelected && { backgroundColor: colors.primary }]}
-            >
-              <Icon name={isSelected ? icons.active : icons.inactive} color={color} isFixedSize />
-              <AppText variant="caption" color={color} maxScale={maxLabelScale}>
-                {name}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <Tab
+            key={key}
+            name={name as keyof TabParams}
+            isSelected={index === state.index}
+            width={barWidth / state.routes.length}
+            onSelect={navigation.navigate}
+          />
+        ))}
       </View>
     </View>
   );

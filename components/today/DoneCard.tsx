@@ -7,6 +7,7 @@ import { MILESTONE_PICTURES } from '@/components/illustrations/pictures';
 import { PictureTile } from '@/components/illustrations/PictureTile';
 import { AppText } from '@/components/ui/AppText';
 import { HeroCard } from '@/components/ui/Card';
+import { Deferred } from '@/components/ui/Deferred';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { MediaRow } from '@/components/ui/Layout';
 import { Picture } from '@/components/ui/Picture';
@@ -73,7 +74,9 @@ export function DoneCard({ completion, extraCount, celebration }: Props): ReactE
           </MediaRow>
         </View>
       ))}
-      <Confetti progress={celebration} />
+      <Deferred>
+        <Confetti progress={celebration} />
+      </Deferred>
     </HeroCard>
   );
 }

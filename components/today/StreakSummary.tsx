@@ -6,10 +6,10 @@ import { AppText } from '@/components/ui/AppText';
 import { MediaRow } from '@/components/ui/Layout';
 import { Picture } from '@/components/ui/Picture';
 import { RADIUS, SPACE } from '@/constants/theme';
+import type { DateKey } from '@/domain/dates';
 import { formatCount } from '@/domain/formatting';
+import type { History } from '@/domain/history';
 import { calculateStreak, type Streak } from '@/domain/streak';
-import { useAppStore } from '@/hooks/useAppStore';
-
 import { useTheme } from '@/hooks/useTheme';
 
 interface StreakDescription {
@@ -35,10 +35,14 @@ function describeStreak({ current, longest }: Streak, totalCount: number): Strea
   };
 }
 
-export function StreakSummary(): ReactElement {
+interface Props {
+  history: History;
+  today: DateKey;
+}
+
+export function StreakSummary({ history: { completions, dates }, today }: Props): ReactElement {
   const { colors } = useTheme();
-  const { completions, dates } = useAppStore((state) => state.history);
-  const today = useAppStore((state) => state.today);
+
   const { picture, title, message } = describeStreak(
     calculateStreak(dates, today),
     completions.length,

@@ -8,7 +8,7 @@ import { WEEKDAY_LABELS } from '@/constants/labels';
 import { RADIUS, SPACE } from '@/constants/theme';
 import type { Kind } from '@/domain/adventure';
 import { type DateKey, DAYS_IN_WEEK, listWeekDates } from '@/domain/dates';
-import { useAppStore } from '@/hooks/useAppStore';
+import type { History } from '@/domain/history';
 import { useTheme } from '@/hooks/useTheme';
 import { useTransitionProgress } from '@/hooks/useTransitionProgress';
 
@@ -51,15 +51,20 @@ function DayMark({ kind, isToday, size }: DayMarkProps): ReactElement {
   );
 }
 
-export function WeekStrip({ today }: { today: DateKey }): ReactElement {
+interface Props {
+  history: History;
+  today: DateKey;
+}
+
+export function WeekStrip({ history, today }: Props): ReactElement {
   const { colors, contentWidth } = useTheme();
-  const completionsByDate = useAppStore((state) => state.history.completionsByDate);
+
   const columnWidth = (contentWidth - 2 * SPACE.md) / DAYS_IN_WEEK;
 
   return (
     <View style={styles.strip}>
       {listWeekDates(today).map((date, index) => {
-        const kind = completionsByDate.get(date)?.[0]?.kind;
+        const kind = history.completionsByDate.get(date)?.[0]?.kind;
         return (
           <View
             key={date}

@@ -173,7 +173,7 @@ function collectMeasurements(inactiveTabSelector: string): PageMeasurements {
         name: element.ariaLabel ?? element.textContent,
         box: getBox(element),
         reachableBox: getReachableBox(element),
-        isCalendarCell: element.closest('[data-testid=calendar-week]') !== null,
+        isCalendarCell: element.closest('[data-testid=calendar-days]') !== null,
       })),
     fieldTexts: elements
       .filter(

@@ -27,7 +27,6 @@ export interface PickSlice {
     date: DateKey;
     from: Adventure;
     wasChosenByUser: boolean;
-    toAdventureId: string;
   } | null;
   /** Offers an adventure if today lacks a valid one. Never rejects: a failure sets `pickFailure`. */
   ensureTodayPick: () => Promise<void>;
@@ -41,10 +40,13 @@ export interface PickSlice {
 export function createPickSlice(context: SliceContext): PickSlice {
   const { get, runExclusive, saveRecords, set } = context;
 
-  async function savePick(pick: DailyPick | null): Promise<PickResult> {
+  async function savePick(
+    pick: DailyPick | null,
+    lastSwap: PickSlice['lastSwap'] = null,
+  ): Promise<PickResult> {
     if (!pick) return 'noneEligible';
     await saveRecords([{ type: 'dailyPick', data: pick }]);
-    set({ pickFailure: null, lastSwap: null });
+    set({ pickFailure: null, lastSwap });
     return 'changed';
   }
 
@@ -85,16 +87,8 @@ export function createPickSlice(context: SliceContext): PickSlice {
         const wasChosenByUser = previous !== undefined && isChosenByUser(previous);
         const pick = createNextOffer(context, now);
         if (!pick) return 'noneEligible';
-        await savePick({ ...pick, swapCount: pick.swapCount + 1 });
-        set({
-          lastSwap: from && {
-            date: pick.date,
-            from,
-            wasChosenByUser,
-            toAdventureId: pick.adventureId,
-          },
-        });
-        return 'changed';
+        const lastSwap = from && { date: pick.date, from, wasChosenByUser };
+        return savePick({ ...pick, swapCount: pick.swapCount + 1 }, lastSwap);
       }),
 
     undoSwap: () =>
