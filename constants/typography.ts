@@ -1,7 +1,7 @@
 import type { TextSize } from '@/domain/records';
 
 /** One family per weight: Android falls back to the system font when `fontWeight` is set. */
-export const FONT_FAMILIES = {
+const FONT_FAMILIES = {
   bold: 'Outfit_700Bold',
   semiBold: 'Outfit_600SemiBold',
   regular: 'Inter_400Regular',
@@ -17,7 +17,7 @@ interface TextVariantStyle {
 
 const { bold, semiBold, regular } = FONT_FAMILIES;
 
-export const TEXT_VARIANTS = {
+const TEXT_VARIANTS = {
   figure: { fontFamily: bold, fontSize: 44, lineHeightRatio: 1.2, isTitle: true },
   title: { fontFamily: bold, fontSize: 32, lineHeightRatio: 1.2, isTitle: true },
   cardTitle: { fontFamily: bold, fontSize: 28, lineHeightRatio: 1.2, isTitle: true },
@@ -33,7 +33,7 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-export const TEXT_SIZE_SCALES: Record<TextSize, number> = { standard: 1, large: 1.2, xlarge: 1.4 };
+const TEXT_SIZE_SCALES: Record<TextSize, number> = { standard: 1, large: 1.2, xlarge: 1.4 };
 const MAX_TEXT_SCALE = 2;
 
 /** Combines the app's text size with the phone's font scale; the result is from 1 to 2. */

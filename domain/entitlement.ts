@@ -14,7 +14,7 @@ export const FREE_ENTITLEMENT: Entitlement = {
   lastCheckedAt: null,
 };
 
-export const FREE_HISTORY_DAY_COUNT = 14;
+const FREE_HISTORY_DAY_COUNT = 14;
 
 export function isPremiumActive({ premium, expiresAt }: Entitlement, now: Date): boolean {
   return premium && (expiresAt === null || now.getTime() < Date.parse(expiresAt));
