@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 
 import { readReleaseConfig } from '@/services/readReleaseConfig';
 
@@ -23,6 +24,8 @@ const { status } = spawnSync(
     '--source-maps',
     // Metro's cache holds the EXPO_PUBLIC_* values of the previous build.
     '--clear',
+    // Metro's default is one worker on two cores.
+    `--max-workers=${availableParallelism()}`,
     ...(isHermesCompilerMissing ? ['--no-bytecode'] : []),
   ],
   { stdio: 'inherit' },
